@@ -1,0 +1,139 @@
+"""Production settings. A variable that is read without a default is required."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+from urllib.parse import urlsplit
+
+import django_stubs_ext
+import environ
+
+django_stubs_ext.monkeypatch()
+
+env = environ.Env()
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+# Product
+
+PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+OPERATOR_NAME: str = env.str("OPERATOR_NAME")
+OPERATOR_EMAIL: str = env.str("OPERATOR_EMAIL")
+TERMS_VERSION = "2027-01-08"
+
+# ISO 3166 codes of the countries whose numbers may sign in. An empty list allows every country.
+SIGN_IN_COUNTRY_CODES: list[str] = env.list("SIGN_IN_COUNTRY_CODES", default=[])
+SIGN_IN_REQUESTS_PER_IP_PER_HOUR: int = env.int("SIGN_IN_REQUESTS_PER_IP_PER_HOUR", default=60)
+
+SMS_GATEWAY_CLASS: str = env.str("SMS_GATEWAY_CLASS")
+
+# Django
+
+SECRET_KEY = env.str("SECRET_KEY")
+ALLOWED_HOSTS: list[str] = env.list("ALLOWED_HOSTS", default=[urlsplit(PUBLIC_URL).hostname])
+ROOT_URLCONF = "config.urls"
+APPEND_SLASH = False
+TIME_ZONE = "UTC"
+AUTH_USER_MODEL = "accounts.User"
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "django.contrib.staticfiles",
+    "drf_spectacular",
+    "rest_framework",
+    # Each project app imports only the apps listed before it.
+    "core",
+    "notifications",
+    "accounts",
+    "therapists",
+    "spas",
+    "bookings",
+    "memberships",
+    "checkin",
+    "profiles",
+    "partners",
+    "pages",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+
+TEMPLATES = [
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "APP_DIRS": True,
+        "OPTIONS": {"context_processors": ["core.context_processors.get_operator_context"]},
+    }
+]
+
+DATABASES = {"default": env.db("DATABASE_URL")}
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 1,
+    "max_size": env.int("DATABASE_POOL_SIZE", default=8),
+}
+
+STATIC_URL = "static/"
+STATIC_ROOT: Path | None = BASE_DIR / "staticfiles"
+
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
+SECURE_SSL_REDIRECT = True
+CSRF_COOKIE_SECURE = True
+
+# API
+
+REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.AccessTokenAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["therapists.permissions.HasProfile"],
+    "DEFAULT_PARSER_CLASSES": ["core.parsers.JsonParser"],
+    "DEFAULT_RENDERER_CLASSES": ["core.renderers.JsonRenderer"],
+    "DEFAULT_METADATA_CLASS": None,
+    "DEFAULT_SCHEMA_CLASS": "core.schema.ApiSchema",
+    "EXCEPTION_HANDLER": "core.error_handlers.handle_api_exception",
+    # At 0, the client address is the socket's peer and X-Forwarded-For is ignored.
+    "NUM_PROXIES": env.int("TRUSTED_PROXY_COUNT", default=0),
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    "URL_FORMAT_OVERRIDE": None,
+}
+
+SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(days=30)}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Vetiver API",
+    "VERSION": "1.0.0",
+    "CAMELIZE_NAMES": True,
+    "COMPONENT_SPLIT_PATCH": False,
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_SUFFIX": "",
+    "ENUM_NAME_OVERRIDES": {
+        "BookingStatus": "bookings.models.BookingStatus",
+        "CheckInMethod": "bookings.models.CheckInMethod",
+        "ErrorReason": "core.errors.Reason",
+        "MembershipStatus": "spas.models.MembershipStatus",
+        "MembershipDecision": "partners.serializers.memberships.MEMBERSHIP_DECISIONS",
+    },
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
+        "drf_spectacular.hooks.postprocess_schema_enums",
+    ],
+}
+
+# Background jobs
+
+REDIS_URL: str = env.str("REDIS_URL")
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = {
+    "complete-finished-bookings": {
+        "task": "bookings.tasks.complete_finished_bookings",
+        "schedule": timedelta(minutes=1),
+    },
+}

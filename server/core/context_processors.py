@@ -1,0 +1,10 @@
+from django.conf import settings
+from django.http import HttpRequest
+
+
+def get_operator_context(request: HttpRequest) -> dict[str, str]:
+    return {
+        "operator_name": settings.OPERATOR_NAME,
+        "operator_email": settings.OPERATOR_EMAIL,
+        "terms_version": settings.TERMS_VERSION,
+    }

@@ -1,0 +1,18 @@
+from typing import Any
+
+from drf_spectacular.openapi import AutoSchema
+from drf_spectacular.utils import Direction, OpenApiResponse
+
+from core.serializers import ErrorSerializer
+
+ERROR_RESPONSE = OpenApiResponse(ErrorSerializer, "A refusal or a server error.")
+
+
+class ApiSchema(AutoSchema):
+    def _is_list_view(self, serializer: Any = None) -> bool:
+        """Lists are objects with a `results` field, so no response is a bare array."""
+        return False
+
+    def _get_response_bodies(self, direction: Direction = "response") -> dict[str, Any]:
+        error_body = self._get_response_for_code(ERROR_RESPONSE, "4XX")
+        return {**super()._get_response_bodies(direction), "4XX": error_body, "5XX": error_body}

@@ -1,0 +1,39 @@
+from rest_framework import serializers
+
+from core.errors import Reason
+
+
+def to_camel_case(name: str) -> str:
+    first_word, *other_words = name.split("_")
+    return first_word + "".join(word.title() for word in other_words)
+
+
+class ResponseSerializer(serializers.Serializer):
+    """Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
+
+    Renaming the fields once avoids converting the keys of every row. Do not use it for input:
+    DRF would not find the `validate_<field>` methods of renamed fields.
+    """
+
+    def get_fields(self) -> dict[str, serializers.Field]:
+        fields = {}
+        for name, field in super().get_fields().items():
+            json_name = to_camel_case(name)
+            if isinstance(field, serializers.SerializerMethodField):
+                field.method_name = f"get_{name}"
+            elif json_name != name and field.source is None:
+                field.source = name
+            fields[json_name] = field
+        return fields
+
+
+class ErrorSerializer(ResponseSerializer):
+    reason = serializers.ChoiceField(choices=[(reason.value, reason.name) for reason in Reason])
+    detail = serializers.CharField()
+    field_errors = serializers.DictField(
+        child=serializers.ListField(child=serializers.CharField()), required=False
+    )
+    retry_after_sec = serializers.IntegerField(required=False)
+
+    class Meta:
+        ref_name = "ErrorBody"

@@ -1,0 +1,38 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
+
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+
+
+def get_refusal(response):
+    return response.status_code, response.json()["reason"]
+
+
+def get_result_values(response, field_name):
+    return [result[field_name] for result in response.json()["results"]]
+
+
+def reload_record(record):
+    return type(record).objects.get(pk=record.pk)
+
+
+def count_queries(operation):
+    with CaptureQueriesContext(connection) as queries:
+        operation()
+    return len(queries)
+
+
+def run_concurrently(operations):
+    """Start all operations together, each on its own connection, and return their results."""
+    barrier = Barrier(len(operations))
+
+    def run_operation(operation):
+        barrier.wait()
+        try:
+            return operation()
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor(len(operations)) as executor:
+        return list(executor.map(run_operation, operations))

@@ -1,0 +1,38 @@
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+from django.utils import timezone
+
+from accounts.models import User
+
+MAX_NAME_LENGTH = 80
+MAX_BIO_LENGTH = 500
+MAX_SPECIALTY_LENGTH = 40
+
+
+class PriorityStatus(models.TextChoices):
+    NONE = "none"
+    ACTIVE = "active"
+    PAYMENT_PENDING = "payment_pending"
+    REFUND_PENDING = "refund_pending"
+
+
+class Therapist(models.Model):
+    user = models.OneToOneField(
+        User, primary_key=True, on_delete=models.PROTECT, related_name="therapist"
+    )
+    display_name = models.CharField(max_length=MAX_NAME_LENGTH)
+    bio = models.CharField(max_length=MAX_BIO_LENGTH, blank=True)
+    experience_years = models.PositiveSmallIntegerField(default=0)
+    specialties = ArrayField(
+        models.CharField(max_length=MAX_SPECIALTY_LENGTH), default=list, blank=True
+    )
+    age_confirmed_at = models.DateTimeField()
+    terms_version = models.CharField(max_length=32)
+    priority_status = models.CharField(
+        max_length=16, choices=PriorityStatus, default=PriorityStatus.NONE
+    )
+    created_at = models.DateTimeField(default=timezone.now, editable=False)
+    deleted_at = models.DateTimeField(null=True, blank=True)
+
+    def __str__(self) -> str:
+        return self.display_name
