@@ -1,0 +1,79 @@
+"""The console's buttons. Each takes a record id and calls the same service as the partner API."""
+
+from collections.abc import Callable
+from dataclasses import fields
+from datetime import timedelta
+from functools import partial
+from typing import Any
+
+from django.utils import timezone
+
+from bookings.models import OPEN_STATUSES, Booking, BookingStatus
+from bookings.services import BookingInput, upsert_booking
+from checkin.qr_payload import encode_qr_payload
+from checkin.services import check_in_by_scan
+from core.errors import ApiError, Reason
+from dev.sample_bookings import create_sample_booking
+from dev.sample_data import SERVICES
+from memberships.services import decide_membership
+from spas.models import Membership, MembershipStatus
+
+MAX_SERVICE_DURATION = timedelta(minutes=max(service.duration_min for service in SERVICES))
+
+
+def set_membership_status(membership_id: str, status: MembershipStatus) -> None:
+    decide_membership(membership=Membership.objects.get(id=membership_id), status=status)
+
+
+def assign_booking(membership_id: str) -> None:
+    """Assign a booking at the therapist's first free time, at least 10 minutes from now."""
+    membership = Membership.objects.get(id=membership_id)
+    bookings = membership.therapist.bookings
+    start_at = timezone.now().replace(second=0, microsecond=0) + timedelta(minutes=10)
+    for booking in bookings.filter(status__in=OPEN_STATUSES).order_by("start_at"):
+        if booking.start_at < start_at + MAX_SERVICE_DURATION:
+            start_at = max(start_at, booking.end_at)
+    create_sample_booking(membership=membership, index=bookings.count(), start_at=start_at)
+
+
+def update_booking(booking_id: str, **changes: Any) -> None:
+    booking = Booking.objects.get(id=booking_id)
+    # The code is stored only as a hash. Omitting it keeps that hash.
+    field_names = {field.name for field in fields(BookingInput)} - {"check_in_code"}
+    stored_values = {name: getattr(booking, name) for name in field_names}
+    booking_input = BookingInput(**stored_values | changes)
+    upsert_booking(spa=booking.spa, external_id=booking.external_id, booking_input=booking_input)
+
+
+def postpone_booking(booking_id: str) -> None:
+    start_at = Booking.objects.get(id=booking_id).start_at
+    update_booking(booking_id, start_at=start_at + timedelta(minutes=15))
+
+
+def scan_qr_code(booking_id: str) -> None:
+    booking = Booking.objects.get(id=booking_id)
+    token = booking.therapist.check_in_tokens.filter(spa=booking.spa).order_by("created_at").last()
+    if token is None:
+        raise ApiError(Reason.NOT_FOUND, "No QR token exists. Open the QR sheet in the app first.")
+    check_in_by_scan(
+        qr_payload=encode_qr_payload(token), client_id=booking.client_id, booking_id=booking.id
+    )
+
+
+def expire_qr_codes(membership_id: str) -> None:
+    therapist = Membership.objects.get(id=membership_id).therapist
+    therapist.check_in_tokens.update(expires_at=timezone.now())
+
+
+ACTIONS: dict[str, Callable[[str], None]] = {
+    "approve_membership": partial(set_membership_status, status=MembershipStatus.APPROVED),
+    "reject_membership": partial(set_membership_status, status=MembershipStatus.REJECTED),
+    "remove_membership": partial(set_membership_status, status=MembershipStatus.REMOVED),
+    "assign_booking": assign_booking,
+    "confirm_booking": partial(update_booking, status=BookingStatus.CONFIRMED),
+    "cancel_booking": partial(update_booking, status=BookingStatus.CANCELLED),
+    "complete_booking": partial(update_booking, status=BookingStatus.COMPLETED),
+    "postpone_booking": postpone_booking,
+    "scan_qr_code": scan_qr_code,
+    "expire_qr_codes": expire_qr_codes,
+}

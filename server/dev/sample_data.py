@@ -1,0 +1,67 @@
+"""Fictional records for development. Phone numbers are in the reserved 555-01xx range."""
+
+import json
+from decimal import Decimal
+from pathlib import Path
+from typing import NamedTuple
+
+# The end-to-end tests read the same file.
+CREDENTIALS: dict[str, str] = json.loads(Path(__file__).with_name("credentials.json").read_text())
+APPROVED_THERAPIST_PHONE = CREDENTIALS["approvedTherapistPhone"]
+PENDING_THERAPIST_PHONE = CREDENTIALS["pendingTherapistPhone"]
+PLATFORM_API_KEY = CREDENTIALS["platformApiKey"]
+SPA_API_KEY = CREDENTIALS["spaApiKey"]
+
+
+class SampleSpa(NamedTuple):
+    name: str
+    city: str
+    address: str
+
+
+class SampleService(NamedTuple):
+    name: str
+    duration_min: int
+    price_amount: Decimal
+
+
+SPAS = [
+    SampleSpa("Lotus House Spa", "Oakland", "418 Grand Avenue"),
+    SampleSpa("Oak & Ember", "Sonoma", "27 Vineyard Lane"),
+    SampleSpa("Stillwater Baths", "Oakland", "902 Lakeshore Drive"),
+    SampleSpa("Twin Oaks Retreat", "San Rafael", "5 Ridge Road"),
+    SampleSpa("Maison Sérénité", "San José", "311 Willow Street"),
+    SampleSpa("Cedar & Salt", "Berkeley", "1640 Shattuck Place"),
+]
+
+SERVICES = [
+    SampleService("Swedish massage", 60, Decimal(50)),
+    SampleService("Aromatherapy", 90, Decimal(80)),
+    SampleService("Deep tissue massage", 60, Decimal(70)),
+    SampleService("Hot stone ritual", 90, Decimal(100)),
+    SampleService("Reflexology", 45, Decimal(45)),
+]
+
+CLIENT_NAMES = [
+    "Maya Reyes",
+    "Tom Becker",
+    "Elena Kovac",
+    "Sam Okafor",
+    "Priya Raman",
+    "Jonas Lindqvist",
+    "Ana de la Cruz",
+    "Wei Zhang",
+    "Noor Haddad",
+    "Grace Whitfield",
+    "Luca Moretti",
+]
+
+NOTES = [
+    "Light pressure on the left shoulder. Prefers unscented oil.",
+    "",
+    "Training for a marathon, so focus on calves and hamstrings.\nAllergic to almond oil.",
+    "",
+    "",
+    "First visit.",
+    "",
+]

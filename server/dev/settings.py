@@ -1,0 +1,35 @@
+"""Development settings: the production settings with local defaults and the fake SMS gateway."""
+
+import warnings
+from pathlib import Path
+
+import environ
+
+# Variables that are already set take precedence over this file.
+environ.Env.read_env(Path(__file__).with_name("defaults.env"))
+
+from config.settings import *  # noqa: E402, F403
+from config.settings import BASE_DIR, DATABASES, INSTALLED_APPS, env  # noqa: E402
+
+DEBUG = True
+INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
+ROOT_URLCONF = "dev.urls"
+
+FAKE_SMS_PATH = BASE_DIR / "build" / f"sms-{DATABASES['default']['NAME']}.jsonl"
+
+SECURE_SSL_REDIRECT = False
+CSRF_COOKIE_SECURE = False
+
+STATIC_ROOT = None
+WHITENOISE_USE_FINDERS = True
+WHITENOISE_AUTOREFRESH = True
+# WhiteNoise streams files synchronously. Only development serves them over ASGI.
+warnings.filterwarnings("ignore", "StreamingHttpResponse must consume synchronous iterators")
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="INFO")},
+    "loggers": {"django": {"handlers": [], "level": "NOTSET"}},
+}

@@ -1,0 +1,11 @@
+from django.urls import path
+from django.views.generic import TemplateView
+
+from pages import views
+
+urlpatterns = [
+    path("config", views.ConfigView.as_view()),
+    path("privacy", TemplateView.as_view(template_name="pages/privacy.html"), name="privacy"),
+    path("terms", TemplateView.as_view(template_name="pages/terms.html"), name="terms"),
+    path("support", TemplateView.as_view(template_name="pages/support.html"), name="support"),
+]

@@ -1,0 +1,15 @@
+def put_booking(client, membership, external_id="booking-1", **overrides):
+    body = {
+        "therapistId": str(membership.therapist_id),
+        "clientId": "client-1",
+        "clientDisplayName": "Maya Reyes",
+        "serviceName": "Swedish massage",
+        "startAt": "2027-01-08T14:10:00-06:00",
+        "durationMin": 60,
+        "priceAmount": "50.00",
+        "currency": "USD",
+        "status": "confirmed",
+        "checkInRequired": True,
+        "checkInCode": "123456",
+    }
+    return client.put(f"/partner/bookings/{external_id}", body | overrides)
