@@ -1,0 +1,56 @@
+import {createAction} from '@reduxjs/toolkit';
+import type {BaseQueryFn} from '@reduxjs/toolkit/query/react';
+import {type AxiosInstance, type AxiosRequestConfig, isAxiosError} from 'axios';
+
+import type {AppServices} from '../services/AppServices';
+import {
+  isRequestError,
+  NO_CONNECTION,
+  type RequestError,
+} from '../utils/requestErrors';
+import {readAuthorizationHeader} from './httpClient';
+
+/** The extra argument of every thunk and listener. */
+export interface Dependencies {
+  services: AppServices;
+  httpClient: AxiosInstance;
+}
+
+export interface ApiRequest extends Omit<AxiosRequestConfig, 'data'> {
+  body?: unknown;
+}
+
+export const accessTokenRejected = createAction('session/accessTokenRejected');
+
+export const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = async (
+  {body, ...request},
+  {dispatch, extra, signal},
+) => {
+  const {httpClient, services} = extra as Dependencies;
+  try {
+    const response = await httpClient.request({...request, data: body, signal});
+    return {data: response.data};
+  } catch (error) {
+    if (!isAxiosError(error)) {
+      throw error;
+    }
+    const {response} = error;
+    if (!response) {
+      return {error: {reason: NO_CONNECTION}};
+    }
+    // A late 401 for the token of an earlier session must not end the current one.
+    if (
+      response.status === 401 &&
+      response.config.headers.Authorization ===
+        (await readAuthorizationHeader(services.keystore))
+    ) {
+      dispatch(accessTokenRejected());
+    }
+    // A proxy's error page is not in the API's error format.
+    return {
+      error: isRequestError(response.data)
+        ? response.data
+        : {reason: 'server_error'},
+    };
+  }
+};

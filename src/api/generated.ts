@@ -1,0 +1,391 @@
+import {baseApi as api} from './baseApi';
+export const addTagTypes = [
+  'auth',
+  'bookings',
+  'checkin',
+  'config',
+  'memberships',
+  'spas',
+  'therapists',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      sendSignInCode: build.mutation<
+        SendSignInCodeApiResponse,
+        SendSignInCodeApiArg
+      >({
+        query: queryArg => ({
+          url: `/auth/code`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      refreshAccessToken: build.mutation<
+        RefreshAccessTokenApiResponse,
+        RefreshAccessTokenApiArg
+      >({
+        query: () => ({url: `/auth/refresh`, method: 'POST'}),
+        invalidatesTags: ['auth'],
+      }),
+      resendSignInCode: build.mutation<
+        ResendSignInCodeApiResponse,
+        ResendSignInCodeApiArg
+      >({
+        query: queryArg => ({
+          url: `/auth/resend`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      deleteSession: build.mutation<
+        DeleteSessionApiResponse,
+        DeleteSessionApiArg
+      >({
+        query: () => ({url: `/auth/sign-out`, method: 'POST'}),
+        invalidatesTags: ['auth'],
+      }),
+      verifySignInCode: build.mutation<
+        VerifySignInCodeApiResponse,
+        VerifySignInCodeApiArg
+      >({
+        query: queryArg => ({
+          url: `/auth/verify`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
+        query: queryArg => ({
+          url: `/bookings`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ['bookings'],
+      }),
+      getBooking: build.query<GetBookingApiResponse, GetBookingApiArg>({
+        query: queryArg => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg))}`,
+        }),
+        providesTags: ['bookings'],
+      }),
+      checkInByCode: build.mutation<
+        CheckInByCodeApiResponse,
+        CheckInByCodeApiArg
+      >({
+        query: queryArg => ({
+          url: `/checkin/code`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['checkin'],
+      }),
+      issueCheckInToken: build.mutation<
+        IssueCheckInTokenApiResponse,
+        IssueCheckInTokenApiArg
+      >({
+        query: queryArg => ({
+          url: `/checkin/token`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['checkin'],
+      }),
+      getConfig: build.query<GetConfigApiResponse, GetConfigApiArg>({
+        query: () => ({url: `/config`}),
+        providesTags: ['config'],
+      }),
+      listMemberships: build.query<
+        ListMembershipsApiResponse,
+        ListMembershipsApiArg
+      >({
+        query: () => ({url: `/memberships`}),
+        providesTags: ['memberships'],
+      }),
+      requestMembership: build.mutation<
+        RequestMembershipApiResponse,
+        RequestMembershipApiArg
+      >({
+        query: queryArg => ({
+          url: `/memberships`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      endMembership: build.mutation<
+        EndMembershipApiResponse,
+        EndMembershipApiArg
+      >({
+        query: queryArg => ({
+          url: `/memberships/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+          params: {
+            status: queryArg.status,
+          },
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      searchSpas: build.query<SearchSpasApiResponse, SearchSpasApiArg>({
+        query: queryArg => ({
+          url: `/spas`,
+          params: {
+            cursor: queryArg.cursor,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ['spas'],
+      }),
+      createProfile: build.mutation<
+        CreateProfileApiResponse,
+        CreateProfileApiArg
+      >({
+        query: queryArg => ({
+          url: `/therapists`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['therapists'],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({url: `/therapists/me`}),
+        providesTags: ['therapists'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export {injectedRtkApi as generatedApi};
+export type SendSignInCodeApiResponse = /** status 200  */ SentCode;
+export type SendSignInCodeApiArg = PhoneRequest;
+export type RefreshAccessTokenApiResponse = /** status 200  */ AccessToken;
+export type RefreshAccessTokenApiArg = void;
+export type ResendSignInCodeApiResponse = /** status 200  */ SentCode;
+export type ResendSignInCodeApiArg = PhoneRequest;
+export type DeleteSessionApiResponse = unknown;
+export type DeleteSessionApiArg = void;
+export type VerifySignInCodeApiResponse = /** status 200  */ SignIn;
+export type VerifySignInCodeApiArg = CodeVerificationRequest;
+export type ListBookingsApiResponse = /** status 200  */ BookingList;
+export type ListBookingsApiArg = {
+  /** First service date. */
+  from: string;
+  /** Last service date. */
+  to: string;
+};
+export type GetBookingApiResponse = /** status 200  */ Booking;
+export type GetBookingApiArg = string;
+export type CheckInByCodeApiResponse = /** status 200  */ Booking;
+export type CheckInByCodeApiArg = CheckInCodeRequest;
+export type IssueCheckInTokenApiResponse = /** status 200  */ CheckInToken;
+export type IssueCheckInTokenApiArg = NewCheckInTokenRequest;
+export type GetConfigApiResponse = /** status 200  */ Config;
+export type GetConfigApiArg = void;
+export type ListMembershipsApiResponse = /** status 200  */ MembershipList;
+export type ListMembershipsApiArg = void;
+export type RequestMembershipApiResponse = /** status 201  */ Membership;
+export type RequestMembershipApiArg = NewMembershipRequest;
+export type EndMembershipApiResponse = unknown;
+export type EndMembershipApiArg = {
+  id: string;
+  /** Cancel only: refuse if the request has been approved meanwhile. */
+  status?: 'pending';
+};
+export type SearchSpasApiResponse = /** status 200  */ SpaPage;
+export type SearchSpasApiArg = {
+  /** `nextCursor` of the previous page. */
+  cursor?: string;
+  /** Words of the name or city, in any order. */
+  q?: string;
+};
+export type CreateProfileApiResponse = /** status 201  */ Therapist;
+export type CreateProfileApiArg = SignUpRequest;
+export type GetProfileApiResponse = /** status 200  */ Therapist;
+export type GetProfileApiArg = void;
+export type SentCode = {
+  resendAfterSec: number;
+};
+export type ErrorReason =
+  | 'invalid_input'
+  | 'not_authenticated'
+  | 'permission_denied'
+  | 'profile_required'
+  | 'membership_required'
+  | 'not_found'
+  | 'method_not_allowed'
+  | 'not_acceptable'
+  | 'payload_too_large'
+  | 'unsupported_media_type'
+  | 'rate_limit_exceeded'
+  | 'server_error'
+  | 'invalid_phone'
+  | 'country_not_supported'
+  | 'invalid_sign_in_code'
+  | 'sign_in_code_expired'
+  | 'account_suspended'
+  | 'resend_interval_not_elapsed'
+  | 'resend_limit_exceeded'
+  | 'attempt_limit_exceeded'
+  | 'sms_unavailable'
+  | 'profile_exists'
+  | 'terms_outdated'
+  | 'duplicate_request'
+  | 'membership_exists'
+  | 'active_bookings_exist'
+  | 'therapist_not_approved'
+  | 'overlapping_booking'
+  | 'invalid_transition'
+  | 'invalid_check_in_code'
+  | 'invalid_qr_payload'
+  | 'qr_token_expired'
+  | 'no_eligible_booking'
+  | 'ambiguous_booking'
+  | 'code_entry_locked';
+export type ErrorBody = {
+  reason: ErrorReason;
+  detail: string;
+  fieldErrors?: {
+    [key: string]: string[];
+  };
+  retryAfterSec?: number;
+};
+export type PhoneRequest = {
+  phone: string;
+};
+export type AccessToken = {
+  accessToken: string;
+};
+export type SignIn = {
+  accessToken: string;
+  hasProfile: boolean;
+  /** The id that the profile has or will have. */
+  therapistId: string;
+};
+export type CodeVerificationRequest = {
+  phone: string;
+  code: string;
+};
+export type BookingStatus =
+  | 'pending'
+  | 'confirmed'
+  | 'checked_in'
+  | 'completed'
+  | 'cancelled'
+  | 'no_show';
+export type CheckInMethod = 'qr' | 'code';
+export type Booking = {
+  id: string;
+  spaId: string;
+  clientDisplayName: string;
+  serviceName: string;
+  serviceDate: string;
+  startAt: string;
+  durationMin: number;
+  priceAmount: string;
+  currency: string;
+  status: BookingStatus;
+  room: string;
+  notes: string;
+  checkInRequired: boolean;
+  checkInOpensAt: string;
+  checkInClosesAt: string;
+  checkedInAt: string | null;
+  checkInMethod: CheckInMethod | null;
+};
+export type BookingList = {
+  results: Booking[];
+};
+export type CheckInCodeRequest = {
+  code: string;
+};
+export type CheckInToken = {
+  qrPayload: string;
+  issuedAt: string;
+  expiresAt: string;
+  /** The remaining lifetime, for a countdown that is independent of the device's clock. */
+  expiresInMs: number;
+};
+export type NewCheckInTokenRequest = {
+  spaId: string;
+};
+export type Config = {
+  termsVersion: string;
+  privacyUrl: string;
+  termsUrl: string;
+  supportUrl: string;
+};
+export type Spa = {
+  id: string;
+  name: string;
+  city: string;
+  address: string;
+  countryCode: string;
+  timezone: string;
+  currency: string;
+  emergencyPhoneNumber: string;
+  frontDeskPhoneNumber: string;
+  active: boolean;
+};
+export type MembershipStatus =
+  'pending' | 'approved' | 'rejected' | 'cancelled' | 'removed';
+export type Membership = {
+  id: string;
+  spa: Spa;
+  status: MembershipStatus;
+  requestedAt: string;
+  decidedAt: string | null;
+};
+export type MembershipList = {
+  results: Membership[];
+};
+export type NewMembershipRequest = {
+  spaId: string;
+};
+export type SpaPage = {
+  results: Spa[];
+  nextCursor: string | null;
+};
+export type PriorityStatus =
+  'none' | 'active' | 'payment_pending' | 'refund_pending';
+export type Therapist = {
+  id: string;
+  displayName: string;
+  bio: string;
+  experienceYears: number;
+  specialties: string[];
+  phone: string;
+  ageConfirmedAt: string;
+  termsVersion: string;
+  priorityStatus: PriorityStatus;
+  createdAt: string;
+};
+export type SignUpRequest = {
+  displayName: string;
+  ageConfirmed: boolean;
+  termsVersion: string;
+};
+export const {
+  useSendSignInCodeMutation,
+  useRefreshAccessTokenMutation,
+  useResendSignInCodeMutation,
+  useDeleteSessionMutation,
+  useVerifySignInCodeMutation,
+  useListBookingsQuery,
+  useGetBookingQuery,
+  useCheckInByCodeMutation,
+  useIssueCheckInTokenMutation,
+  useGetConfigQuery,
+  useListMembershipsQuery,
+  useRequestMembershipMutation,
+  useEndMembershipMutation,
+  useSearchSpasQuery,
+  useCreateProfileMutation,
+  useGetProfileQuery,
+} = injectedRtkApi;

@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../theme';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+interface SheetHeaderProps {
+  title: string;
+  onClose: () => void;
+}
+
+export const SheetHeader = ({title, onClose}: SheetHeaderProps) => {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      <IconButton icon="close" label={t('close')} onPress={onClose} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -spacing.gap,
+  },
+});

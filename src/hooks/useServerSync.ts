@@ -1,0 +1,51 @@
+import {setupListeners} from '@reduxjs/toolkit/query/react';
+import {useEffect} from 'react';
+
+import {api, scheduleApi} from '../api';
+import {useServices} from '../context/ServicesProvider';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {selectIsApproved} from '../store/selectors';
+import {selectHasProfile} from '../store/sessionSlice';
+import {refreshTokenIfDue} from '../store/sessionThunks';
+import {addForegroundListener} from '../utils/appState';
+
+/** Keeps the token, and the data that `store/selectors` reads, current on every screen. */
+export const useServerSync = (): void => {
+  const dispatch = useAppDispatch();
+  const {connectivity} = useServices();
+  const hasProfile = useAppSelector(selectHasProfile);
+  const isApproved = useAppSelector(selectIsApproved);
+
+  // RTK Query evicts a result that has no subscriber.
+  api.endpoints.getConfig.useQuerySubscription();
+  api.endpoints.getProfile.useQuerySubscription(undefined, {skip: !hasProfile});
+  api.endpoints.listMemberships.useQuerySubscription(undefined, {
+    skip: !hasProfile,
+  });
+  scheduleApi.endpoints.getSchedule.useQuerySubscription(undefined, {
+    skip: !isApproved,
+  });
+
+  useEffect(() => {
+    dispatch(refreshTokenIfDue());
+    return addForegroundListener(() => dispatch(refreshTokenIfDue()));
+  }, [dispatch]);
+
+  useEffect(
+    () =>
+      setupListeners(dispatch, (_dispatch, {onFocus, onOnline}) => {
+        const removeForegroundListener = addForegroundListener(() =>
+          dispatch(onFocus()),
+        );
+        // A lost network also triggers a refetch: only a failed request proves that the app is offline.
+        const removeConnectivityListener = connectivity.addListener(() =>
+          dispatch(onOnline()),
+        );
+        return () => {
+          removeForegroundListener();
+          removeConnectivityListener();
+        };
+      }),
+    [connectivity, dispatch],
+  );
+};

@@ -1,0 +1,26 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+
+import i18next from 'i18next';
+import {initReactI18next} from 'react-i18next';
+
+import {en} from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+i18next.use(initReactI18next).init({
+  resources: {en},
+  lng: 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would show entities.
+  interpolation: {escapeValue: false},
+});
+
+export {i18next};

@@ -1,0 +1,26 @@
+import {Linking} from 'react-native';
+import {InAppBrowser} from 'react-native-inappbrowser-reborn';
+
+import {browser} from './browser';
+
+jest.mock('react-native-inappbrowser-reborn', () => ({
+  InAppBrowser: {isAvailable: jest.fn(), open: jest.fn()},
+}));
+
+const PAGE_URL = 'https://vetiver.example/terms';
+
+test('a page opens in the in-app browser', async () => {
+  InAppBrowser.isAvailable.mockResolvedValue(true);
+
+  await browser.openPage(PAGE_URL);
+
+  expect(InAppBrowser.open).toHaveBeenCalledWith(PAGE_URL, expect.anything());
+});
+
+test("without Custom Tabs, a page opens in the phone's browser", async () => {
+  InAppBrowser.isAvailable.mockResolvedValue(false);
+
+  await browser.openPage(PAGE_URL);
+
+  expect(Linking.openURL).toHaveBeenCalledWith(PAGE_URL);
+});

@@ -1,0 +1,22 @@
+import {Linking} from 'react-native';
+import {InAppBrowser} from 'react-native-inappbrowser-reborn';
+
+import {lightTheme} from '../../theme';
+import type {Browser} from '../Browser';
+
+export const browser: Browser = {
+  async openPage(url) {
+    // False on an Android phone whose browser does not support Custom Tabs.
+    if (!(await InAppBrowser.isAvailable())) {
+      await Linking.openURL(url);
+      return;
+    }
+    await InAppBrowser.open(url, {
+      dismissButtonStyle: 'close',
+      preferredBarTintColor: lightTheme.colors.brand,
+      preferredControlTintColor: lightTheme.colors.onBrand,
+      toolbarColor: lightTheme.colors.brand,
+      showTitle: true,
+    });
+  },
+};

@@ -1,0 +1,50 @@
+import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+import {
+  FLUSH,
+  PERSIST,
+  persistReducer,
+  persistStore,
+  REHYDRATE,
+} from 'redux-persist';
+
+import {api} from '../api';
+import type {Dependencies} from '../api/baseQuery';
+import {createHttpClient} from '../api/httpClient';
+import type {AppServices} from '../services/AppServices';
+import {createPersistConfig} from './persistence';
+import {type AppDispatch, rootReducer, type RootState} from './rootReducer';
+import {addScheduleListeners} from './scheduleListeners';
+import {addSessionListeners} from './sessionListeners';
+
+export const createAppStore = (services: AppServices) => {
+  const dependencies: Dependencies = {
+    services,
+    httpClient: createHttpClient(services),
+  };
+
+  const listeners = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    Dependencies
+  >({extra: dependencies});
+  addSessionListeners(listeners.startListening);
+  addScheduleListeners(listeners.startListening);
+
+  const store = configureStore({
+    reducer: persistReducer(createPersistConfig(services.storage), rootReducer),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: dependencies},
+        // Immer freezes the state, and walking the query cache on every action is slow.
+        immutableCheck: false,
+        serializableCheck: {
+          ignoredActions: [FLUSH, PERSIST, REHYDRATE],
+          ignoreState: true,
+        },
+      })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+  });
+
+  return {store, persistor: persistStore(store)};
+};

@@ -1,0 +1,60 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  buildBooking,
+  buildMembership,
+  OAK_AND_EMBER,
+} from '../../dev/api/builders';
+import {Refusal} from '../../dev/api/route';
+import {
+  advanceTime,
+  launchSignedInApp,
+  relaunchApp,
+  setAppState,
+  settleApp,
+} from '../../dev/testing/app';
+
+test('the cached schedule shows before the server answers', async () => {
+  const device = await launchSignedInApp({bookings: [buildBooking()]});
+  device.api.delayMs = 9000;
+
+  await relaunchApp(device);
+
+  expect(screen.getByText('Maya R.')).toBeOnTheScreen();
+});
+
+test('the cache survives repeated launches without a connection', async () => {
+  const device = await launchSignedInApp({bookings: [buildBooking()]});
+  device.api.failureMode = 'offline';
+
+  await relaunchApp(device);
+  await relaunchApp(device);
+
+  expect(screen.getByText('Maya R.')).toBeOnTheScreen();
+});
+
+test('the cache survives a rehydration that takes 6 seconds', async () => {
+  const device = await launchSignedInApp({bookings: [buildBooking()]});
+  device.api.failureMode = 'offline';
+  device.services.storage.nextReadDelayMs = 6000;
+
+  await relaunchApp(device);
+  await advanceTime(6000);
+  await settleApp();
+
+  expect(screen.getByText('Maya R.')).toBeOnTheScreen();
+});
+
+test("removal from a spa erases its cached bookings, even if the schedule's refetch fails", async () => {
+  const membership = buildMembership();
+  const {api, services} = await launchSignedInApp({
+    memberships: [membership, buildMembership({spa: OAK_AND_EMBER})],
+    bookings: [buildBooking()],
+  });
+  membership.status = 'removed';
+  api.refusals.set('GET /bookings', new Refusal(500, 'server_error'));
+
+  await setAppState('active');
+
+  expect([...services.storage.items.values()].join()).not.toContain('Maya');
+});

@@ -1,0 +1,28 @@
+import {
+  combineSlices,
+  type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import {api} from '../api';
+import type {Dependencies} from '../api/baseQuery';
+import {preferencesSlice} from './preferencesSlice';
+import {sessionSlice} from './sessionSlice';
+
+export const rootReducer = combineSlices(api, sessionSlice, preferencesSlice);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Dependencies, UnknownAction>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  Dependencies,
+  UnknownAction
+>;
+export type StartListening = TypedStartListening<
+  RootState,
+  AppDispatch,
+  Dependencies
+>;

@@ -1,0 +1,26 @@
+/**
+ * Calendar arithmetic. A "date" is a `YYYY-MM-DD` string with no time zone, and a "time" is an
+ * instant in milliseconds since the epoch.
+ */
+import {lruMemoize} from '@reduxjs/toolkit';
+import {addDays} from 'date-fns/addDays';
+import {millisecondsInDay} from 'date-fns/constants';
+import {formatISO} from 'date-fns/formatISO';
+import {parseISO} from 'date-fns/parseISO';
+import {toZonedTime} from 'date-fns-tz/toZonedTime';
+
+const formatIsoDate = (localDate: Date): string =>
+  formatISO(localDate, {representation: 'date'});
+
+// Memoized, because the schedule asks for the current date once per booking.
+export const getDateInZone = lruMemoize(
+  (time: number, timeZone: string): string =>
+    formatIsoDate(toZonedTime(time, timeZone)),
+  {maxSize: 8},
+);
+
+export const addDaysToDate = (date: string, dayCount: number): string =>
+  formatIsoDate(addDays(parseISO(date), dayCount));
+
+export const countDaysBetween = (startDate: string, endDate: string): number =>
+  (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
