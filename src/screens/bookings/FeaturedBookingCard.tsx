@@ -1,0 +1,101 @@
+import {useNavigation} from '@react-navigation/native';
+import {millisecondsInMinute} from 'date-fns/constants';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {Chip} from '../../components/Chip';
+import {Icon} from '../../components/Icon';
+import {Notice} from '../../components/Notice';
+import {useLocale} from '../../context/LocaleProvider';
+import {useCurrentTime, useTimeSelector} from '../../hooks/useCurrentTime';
+import {useAppSelector} from '../../store/hooks';
+import {selectHasSeveralSpas, type SpaBooking} from '../../store/selectors';
+import {spacing} from '../../theme';
+import {formatBookingTime} from '../../utils/bookings';
+import {joinDetails} from '../../utils/text';
+import {describeCheckIn} from './checkInStatus';
+import {describeCountdown} from './featuredBooking';
+
+interface FeaturedBookingProps {
+  booking: SpaBooking;
+}
+
+export const FeaturedBookingCard = ({booking}: FeaturedBookingProps) => {
+  const {t} = useTranslation('bookings');
+  const navigation = useNavigation();
+  const locale = useLocale();
+  const hasSeveralSpas = useAppSelector(selectHasSeveralSpas);
+  const [firstNoteLine] = booking.notes.split('\n');
+
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('BookingDetail', {bookingId: booking.id})
+      }
+      style={styles.card}>
+      <View style={styles.row}>
+        <View style={styles.summary}>
+          <CountdownText booking={booking} />
+          <View style={styles.nameRow}>
+            <AppText variant="heading">{booking.clientDisplayName}</AppText>
+            {booking.checkInRequired && booking.status !== 'checked_in' && (
+              <Chip label={t('featured.codeRequired')} icon="dialpad" />
+            )}
+          </View>
+        </View>
+        <Icon name="chevron-right" />
+      </View>
+      <AppText variant="label" color="textSecondary">
+        {joinDetails(
+          booking.serviceName,
+          formatBookingTime(booking, locale),
+          booking.room,
+          hasSeveralSpas && booking.spa.name,
+        )}
+      </AppText>
+      {firstNoteLine ? (
+        <View style={styles.row}>
+          <Icon name="note-text-outline" size={18} />
+          <AppText variant="label" numberOfLines={2}>
+            {firstNoteLine}
+          </AppText>
+        </View>
+      ) : null}
+      <CheckInNotice booking={booking} />
+    </Card>
+  );
+};
+
+const CountdownText = ({booking}: FeaturedBookingProps) => {
+  const {t} = useTranslation('bookings');
+  const locale = useLocale();
+  const text = useTimeSelector(now =>
+    describeCountdown(booking, now, locale, t),
+  );
+  return (
+    <AppText variant="overline" color="primary">
+      {text}
+    </AppText>
+  );
+};
+
+const CheckInNotice = ({booking}: FeaturedBookingProps) => {
+  const {t} = useTranslation('bookings');
+  const locale = useLocale();
+  const now = useCurrentTime(millisecondsInMinute);
+  return <Notice {...describeCheckIn(booking, now, locale, t)} />;
+};
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.sm},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  summary: {flex: 1, gap: spacing.xs},
+  nameRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+});

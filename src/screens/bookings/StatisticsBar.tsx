@@ -1,0 +1,98 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {useStyles} from '../../context/AppThemeProvider';
+import {useLocale} from '../../context/LocaleProvider';
+import {cardShadow, radii, spacing, type Theme} from '../../theme';
+import {formatShortMoney} from '../../utils/money';
+import {formatDecimalHours} from '../../utils/timeFormat';
+import type {TodaySummary} from './todaySummary';
+
+interface StatisticsBarProps {
+  summary: TodaySummary;
+  /** The currency of a zero revenue. */
+  defaultCurrency: string;
+}
+
+interface StatisticProps {
+  label: string;
+  values: string[];
+}
+
+export const StatisticsBar = ({
+  summary,
+  defaultCurrency,
+}: StatisticsBarProps) => {
+  const {t} = useTranslation('bookings');
+  const locale = useLocale();
+  const styles = useStyles(createStyles);
+  const revenue =
+    summary.revenue.length > 0
+      ? summary.revenue
+      : [{amount: '0', currency: defaultCurrency}];
+
+  return (
+    <View style={styles.bar}>
+      <Statistic
+        label={t('today.served')}
+        values={[String(summary.servedCount)]}
+      />
+      <View style={styles.divider} />
+      <Statistic
+        label={t('today.hours')}
+        values={[formatDecimalHours(summary.servedMinutes, locale)]}
+      />
+      <View style={styles.divider} />
+      <Statistic
+        label={t('today.revenue')}
+        values={revenue.map(total => formatShortMoney(total, locale))}
+      />
+    </View>
+  );
+};
+
+const Statistic = ({label, values}: StatisticProps) => (
+  <View accessible role="group" aria-label={`${label}: ${values.join(', ')}`}>
+    {values.map((value, index) => (
+      <AppText
+        key={index}
+        variant={values.length > 1 ? 'heading' : 'display'}
+        color="onBrand">
+        {value}
+      </AppText>
+    ))}
+    <AppText variant="caption" color="onBrand">
+      {label}
+    </AppText>
+  </View>
+);
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    bar: {
+      minWidth: '92%',
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'flex-end',
+      alignSelf: 'flex-start',
+      justifyContent: 'space-between',
+      gap: spacing.gap,
+      marginLeft: -spacing.gutter,
+      marginBottom: spacing.xs,
+      paddingVertical: spacing.gap,
+      paddingLeft: 20,
+      paddingRight: spacing.xl,
+      borderTopRightRadius: 44,
+      borderBottomRightRadius: radii.control,
+      backgroundColor: colors.brandStrong,
+      boxShadow: cardShadow,
+    },
+    divider: {
+      width: 1,
+      alignSelf: 'stretch',
+      marginVertical: spacing.sm,
+      opacity: 0.3,
+      backgroundColor: colors.onBrand,
+    },
+  });

@@ -1,0 +1,66 @@
+import {useTranslation} from 'react-i18next';
+
+import {useGetProfileQuery} from '../../api';
+import {HeaderPanel} from '../../components/HeaderPanel';
+import type {IconName} from '../../components/Icon';
+import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
+import {LoadError} from '../../components/LoadError';
+import {MenuRow} from '../../components/MenuRow';
+import {RowGroup} from '../../components/RowGroup';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {Skeleton, SkeletonRow} from '../../components/Skeleton';
+import {type LegalPage, useOpenLegalPage} from '../../hooks/useOpenLegalPage';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
+import {SignOutRow} from '../auth/SignOutRow';
+import {ProfileCard} from './ProfileCard';
+
+const LEGAL_LINKS: {page: LegalPage; icon: IconName}[] = [
+  {page: 'support', icon: 'lifebuoy'},
+  {page: 'privacy', icon: 'shield-outline'},
+  {page: 'terms', icon: 'file-document-outline'},
+];
+
+export const ProfileTabScreen = () => {
+  const {t} = useTranslation(['profile', 'common']);
+  const openLegalPage = useOpenLegalPage();
+  const profileQuery = useGetProfileQuery();
+  const refreshControl = useRefreshControl(profileQuery.refetch);
+
+  const renderProfile = () => {
+    if (profileQuery.data) {
+      return <ProfileCard profile={profileQuery.data} />;
+    }
+    return profileQuery.error ? (
+      <LoadError query={profileQuery} />
+    ) : (
+      <Skeleton>
+        <SkeletonRow />
+      </Skeleton>
+    );
+  };
+
+  return (
+    <Screen>
+      <LastUpdatedBanner query={profileQuery} />
+      <ScrollContent refreshControl={refreshControl}>
+        <HeaderPanel color="brand" overlap={64} />
+        {renderProfile()}
+        <RowGroup title={t('sections.privacyAndHelp')}>
+          {LEGAL_LINKS.map(({page, icon}) => (
+            <MenuRow
+              key={page}
+              role="link"
+              icon={icon}
+              title={t(`common:legalPages.${page}`)}
+              onPress={() => openLegalPage(page)}
+            />
+          ))}
+        </RowGroup>
+        <RowGroup title={t('sections.account')}>
+          <SignOutRow />
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+};
