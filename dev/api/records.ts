@@ -1,0 +1,31 @@
+import type {Booking, Membership, Spa, Therapist} from '../../src/api';
+import {
+  buildMembership,
+  buildTherapist,
+  LOTUS_HOUSE,
+  OAK_AND_EMBER,
+} from './builders';
+
+export interface ApiRecords {
+  /** Null before sign-up. */
+  therapist: Therapist | null;
+  /** The most recently sent sign-in code. */
+  signInCode: string | null;
+  spas: Spa[];
+  memberships: Membership[];
+  bookings: Booking[];
+  bookingIdsByCheckInCode: Record<string, string>;
+}
+
+/** A therapist who is approved at one of two spas and has no bookings. */
+export const createRecords = (
+  overrides: Partial<ApiRecords> = {},
+): ApiRecords => ({
+  therapist: buildTherapist(),
+  signInCode: null,
+  spas: [LOTUS_HOUSE, OAK_AND_EMBER],
+  memberships: [buildMembership()],
+  bookings: [],
+  bookingIdsByCheckInCode: {},
+  ...overrides,
+});

@@ -1,0 +1,8 @@
+import {createBrowserServices} from './createBrowserServices';
+import {mountApp} from './mountApp';
+import {createSmsDisplayingAdapter} from './sms';
+
+// Vite forwards this path to the server.
+const API_URL = `${window.location.origin}/api`;
+
+mountApp(createBrowserServices(API_URL, createSmsDisplayingAdapter(API_URL)));

@@ -1,0 +1,11 @@
+import type {KeyValueStorage} from '../../../src/services/KeyValueStorage';
+
+export const createLocalStorage = (keyPrefix: string): KeyValueStorage => ({
+  getItem: async key => localStorage.getItem(keyPrefix + key),
+  setItem: async (key, value) => localStorage.setItem(keyPrefix + key, value),
+  removeItem: async key => localStorage.removeItem(keyPrefix + key),
+  clear: async () =>
+    Object.keys(localStorage)
+      .filter(key => key.startsWith(keyPrefix))
+      .forEach(key => localStorage.removeItem(key)),
+});

@@ -1,0 +1,36 @@
+import {randomInt} from 'node:crypto';
+
+import axios from 'axios';
+
+import {SERVER_URL} from './environment';
+
+export const createApiClient = (authorization?: string) =>
+  axios.create({
+    baseURL: SERVER_URL,
+    headers: {Authorization: authorization},
+    proxy: false,
+  });
+
+export const createPhoneNumber = () =>
+  `+1312${randomInt(2_000_000, 10_000_000)}`;
+
+/** The texts that the fake gateway sent to `phone`, newest first. */
+export const listSmsTexts = async (phone: string): Promise<string[]> => {
+  const {data} = await createApiClient().get('/dev/sms', {params: {phone}});
+  return data.results.map(({text}) => text);
+};
+
+export const readSignInCode = async (phone: string) => {
+  const [text] = await listSmsTexts(phone);
+  return text.match(/\d{6}/)[0];
+};
+
+/** Runs an action of the dev console on the record `id`. */
+export const runConsoleAction = (action: string, id: string) => {
+  const csrfToken = 'a'.repeat(32);
+  return createApiClient().postForm(
+    '/dev/actions',
+    {action, id},
+    {headers: {Cookie: `csrftoken=${csrfToken}`, 'X-CSRFToken': csrfToken}},
+  );
+};

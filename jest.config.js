@@ -1,0 +1,27 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@gorhom',
+  '@noble',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.ts'],
+  clearMocks: true,
+  // The first test of a file also loads and transpiles the app.
+  testTimeout: 60000,
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+  ],
+};

@@ -1,0 +1,54 @@
+import {execSync} from 'node:child_process';
+
+import {defineConfig} from '@playwright/test';
+
+import {
+  PREVIEW_PORT,
+  SERVER_ENVIRONMENT,
+  SERVER_PORT,
+  SERVER_URL,
+} from './e2e/support/environment';
+
+const findChromium = () =>
+  process.env.CHROMIUM_PATH ??
+  execSync('command -v chromium || command -v chromium-browser')
+    .toString()
+    .trim();
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: {timeout: 15_000},
+  use: {
+    baseURL: `http://localhost:${PREVIEW_PORT}`,
+    viewport: {width: 390, height: 844},
+    locale: 'en-US',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: findChromium()},
+  },
+  webServer: [
+    {
+      name: 'server',
+      command: [
+        '.venv/bin/python manage.py prepare_database --reset',
+        '.venv/bin/python manage.py seed_database',
+        `.venv/bin/python -m uvicorn config.asgi:application --port ${SERVER_PORT} --log-level warning`,
+      ].join(' && '),
+      cwd: 'server',
+      env: SERVER_ENVIRONMENT,
+      url: `${SERVER_URL}/config`,
+      timeout: 180_000,
+    },
+    {
+      name: 'preview',
+      command: `npx vite build dev/preview && npx vite preview dev/preview --port ${PREVIEW_PORT}`,
+      env: {PUBLIC_URL: SERVER_URL},
+      port: PREVIEW_PORT,
+      timeout: 180_000,
+    },
+  ],
+});
