@@ -10,6 +10,7 @@ module.exports = {
   flattenArg: true,
   hooks: true,
   mergeReadWriteOnly: true,
+  prettierConfigFile: './.prettierrc.js',
   // A route's tag is its first path segment. Queries provide it and mutations invalidate it.
   tag: true,
   useUnknown: true,

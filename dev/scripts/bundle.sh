@@ -9,10 +9,11 @@ bundle_path=$output_directory/index.bundle
 mkdir -p "$output_directory"
 react-native bundle --platform "$platform" --dev false --entry-file index.js \
   --bundle-output "$bundle_path" --assets-dest "$output_directory" \
-  --sourcemap-output "$bundle_path.map" --sourcemap-sources-root .
+  --sourcemap-output "$bundle_path.map"
 
-if grep -oE '"dev/[^"]+"' "$bundle_path.map"; then
-  echo "The $platform release bundle contains the modules from dev/ that are listed above." >&2
+# The source map lists the absolute path of every bundled module.
+if grep -qF "$(pwd -P)/dev/" "$bundle_path.map"; then
+  echo "The $platform release bundle contains a module from dev/." >&2
   exit 1
 fi
 

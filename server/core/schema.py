@@ -14,5 +14,5 @@ class ApiSchema(AutoSchema):
         return False
 
     def _get_response_bodies(self, direction: Direction = "response") -> dict[str, Any]:
-        error_body = self._get_response_for_code(ERROR_RESPONSE, "4XX")
+        error_body = self._get_response_for_code(ERROR_RESPONSE, "4XX")  # type: ignore[no-untyped-call]
         return {**super()._get_response_bodies(direction), "4XX": error_body, "5XX": error_body}
