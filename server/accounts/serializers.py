@@ -1,27 +1,16 @@
-import phonenumbers
-from django.conf import settings
 from rest_framework import serializers
 
-from core.errors import ApiError, Reason
+from accounts.phone_validation import parse_sign_in_phone
 from core.fields import CodeField
-from core.phone_numbers import normalize_phone_number
 from core.serializers import ResponseSerializer
+from notifications.events import EventType
 
 
 class PhoneSerializer(serializers.Serializer):
     phone = serializers.CharField()
 
     def validate_phone(self, text: str) -> str:
-        phone = normalize_phone_number(text)
-        if phone is None:
-            raise ApiError(Reason.INVALID_PHONE, "`phone` is not a valid international number.")
-
-        country_code = phonenumbers.region_code_for_number(phonenumbers.parse(phone))
-        if settings.SIGN_IN_COUNTRY_CODES and country_code not in settings.SIGN_IN_COUNTRY_CODES:
-            raise ApiError(
-                Reason.COUNTRY_NOT_SUPPORTED, f"Sign-in is not enabled for country {country_code}."
-            )
-        return phone
+        return parse_sign_in_phone(text)
 
 
 class CodeVerificationSerializer(PhoneSerializer):
@@ -39,3 +28,8 @@ class AccessTokenSerializer(ResponseSerializer):
 class SignInSerializer(AccessTokenSerializer):
     has_profile = serializers.BooleanField()
     therapist_id = serializers.UUIDField(help_text="The id that the profile has or will have.")
+
+
+class LiveEventSerializer(ResponseSerializer):
+    type = serializers.ChoiceField(EventType.choices)
+    id = serializers.UUIDField(help_text="The record that changed.")

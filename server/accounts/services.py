@@ -13,6 +13,7 @@ from core.fields import CODE_LENGTH
 from core.hashing import compute_keyed_hash
 from core.models import AttemptLog
 from core.rate_limits import Lockout, lock_attempt_log, record_attempt
+from notifications.events import close_session_sockets
 from notifications.sms import SmsError, get_sms_gateway
 
 logger = logging.getLogger(__name__)
@@ -67,7 +68,7 @@ def create_session(*, phone: str) -> AuthSession:
     )
     if not user.is_active:
         raise ApiError(Reason.ACCOUNT_SUSPENDED, f"User {user.id} is not active.")
-    AuthSession.objects.filter(user=user).delete()
+    delete_user_session(user=user)
     return AuthSession.objects.create(user=user, expires_at=timezone.now() + AccessToken.lifetime)
 
 
@@ -78,6 +79,20 @@ def extend_session(*, session: AuthSession) -> None:
 
 def delete_session(*, session: AuthSession) -> None:
     AuthSession.objects.filter(id=session.id).delete()
+    close_session_sockets(session_id=session.id)
+
+
+def delete_user_session(*, user: User) -> None:
+    if session := AuthSession.objects.filter(user=user).first():
+        delete_session(session=session)
+
+
+def erase_user(*, user: User) -> None:
+    """Remove the phone number and every credential. The number can then sign up again."""
+    # The update comes first: its row lock excludes a concurrent `create_session`.
+    User.objects.filter(id=user.id).update(phone=None, is_active=False)
+    SignInCode.objects.filter(phone=user.phone).delete()
+    delete_user_session(user=user)
 
 
 def _check_lockout(failures: AttemptLog) -> None:

@@ -1,9 +1,11 @@
 """Throttles over locked database rows. DRF's cache-based ones miscount concurrent requests."""
 
 from datetime import timedelta
+from typing import cast
 
 from django.conf import settings
 from django.db import transaction
+from django.http import HttpRequest
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
@@ -23,25 +25,30 @@ RESEND_LIMITS = {
 
 
 class IpAddressThrottle(BaseThrottle):
-    """Limits the sign-in requests of one client address."""
-
     def allow_request(self, request: Request, view: APIView) -> bool:
-        limit = RateLimit(settings.SIGN_IN_REQUESTS_PER_IP_PER_HOUR, timedelta(hours=1))
-        _count_request(
-            action="sign_in_request",
-            subject=str(self.get_ident(request)),
-            limits={Reason.RATE_LIMIT_EXCEEDED: limit},
-        )
+        count_ip_address_request(request)
         return True
 
 
 class ResendThrottle(BaseThrottle):
-    """Limits the codes sent to one phone number."""
-
     def allow_request(self, request: Request, view: APIView) -> bool:
-        phone = validate_body(request, PhoneSerializer)["phone"]
-        _count_request(action="send_sign_in_code", subject=phone, limits=RESEND_LIMITS)
+        count_code_request(validate_body(request, PhoneSerializer)["phone"])
         return True
+
+
+def count_ip_address_request(request: HttpRequest) -> None:
+    """Record a sign-in request of the client's address, or raise if it exceeds the limit."""
+    limit = RateLimit(settings.SIGN_IN_REQUESTS_PER_IP_PER_HOUR, timedelta(hours=1))
+    _count_request(
+        action="sign_in_request",
+        subject=str(BaseThrottle().get_ident(cast(Request, request))),
+        limits={Reason.RATE_LIMIT_EXCEEDED: limit},
+    )
+
+
+def count_code_request(phone: str) -> None:
+    """Record a code request for `phone`, or raise if it exceeds a limit."""
+    _count_request(action="send_sign_in_code", subject=phone, limits=RESEND_LIMITS)
 
 
 @transaction.atomic

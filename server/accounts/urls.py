@@ -8,4 +8,5 @@ urlpatterns = [
     path("auth/verify", views.VerifyCodeView.as_view()),
     path("auth/refresh", views.RefreshTokenView.as_view()),
     path("auth/sign-out", views.SignOutView.as_view()),
+    path("events", views.EventsView.as_view()),
 ]

@@ -10,12 +10,14 @@ from accounts.authentication import get_request_session
 from accounts.serializers import (
     AccessTokenSerializer,
     CodeVerificationSerializer,
+    LiveEventSerializer,
     PhoneSerializer,
     SentCodeSerializer,
     SignInSerializer,
 )
 from accounts.throttles import RESEND_INTERVAL_SEC, IpAddressThrottle, ResendThrottle
 from accounts.tokens import issue_access_token
+from core.errors import ApiError, Reason
 from core.validation import validate_body
 from core.views import PublicApiView
 
@@ -75,3 +77,14 @@ class SignOutView(APIView):
     def post(self, request: Request) -> Response:
         services.delete_session(session=get_request_session(request))
         return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class EventsView(PublicApiView):
+    @extend_schema(operation_id="subscribe_to_events", responses={101: LiveEventSerializer})
+    def get(self, request: Request) -> Response:
+        """A WebSocket. Send `{"accessToken": "…"}` as the first frame.
+
+        The server answers with a `subscribed` event, then sends one event per change. Close code
+        4401 means that the token is invalid or revoked.
+        """
+        raise ApiError(Reason.UPGRADE_REQUIRED, "/events accepts only WebSocket connections.")

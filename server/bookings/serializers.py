@@ -25,5 +25,11 @@ class BookingSerializer(ResponseSerializer):
     check_in_method = serializers.ChoiceField(CheckInMethod.choices, allow_null=True)
 
 
+class PartnerBookingSerializer(BookingSerializer):
+    external_id = serializers.CharField()
+    therapist_id = serializers.UUIDField()
+    client_id = serializers.CharField()
+
+
 class BookingListSerializer(ResponseSerializer):
     results = BookingSerializer(many=True)

@@ -7,12 +7,16 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from bookings.events import publish_booking_change, publish_booking_event
 from bookings.models import OPEN_STATUSES, Booking, BookingStatus, CheckInMethod
+from bookings.serializers import PartnerBookingSerializer
 from bookings.times import compute_booking_times
 from bookings.transitions import resolve_status
 from core.errors import ApiError, Reason
 from core.hashing import compute_keyed_hash
 from core.redaction import redact_contact_details
+from notifications.events import EventType
+from spas.messaging import WebhookType, queue_webhook
 from spas.models import Spa
 from spas.selectors import get_approved_memberships
 from therapists.services import lock_therapists
@@ -54,6 +58,7 @@ def upsert_booking(*, spa: Spa, external_id: str, booking_input: BookingInput) -
     _check_assignment(spa=spa, stored=stored, therapist_id=booking_input.therapist_id)
     _check_overlap(stored=stored, fields=fields)
     booking, _ = Booking.objects.update_or_create(spa=spa, external_id=external_id, defaults=fields)
+    publish_booking_change(previous=stored, booking=booking)
     return booking
 
 
@@ -63,6 +68,13 @@ def check_in_booking(*, booking: Booking, method: CheckInMethod) -> None:
     booking.checked_in_at = timezone.now()
     booking.check_in_method = method
     booking.save(update_fields=["status", "checked_in_at", "check_in_method"])
+    publish_booking_event(booking, EventType.BOOKING_CHECKED_IN)
+    queue_webhook(
+        spa_id=booking.spa_id,
+        therapist_id=booking.therapist_id,
+        webhook_type=WebhookType.BOOKING_CHECKED_IN,
+        data=PartnerBookingSerializer(booking).data,
+    )
 
 
 def cancel_unserved_bookings(*, therapist_id: UUID, spa_id: UUID) -> None:
@@ -81,9 +93,10 @@ def complete_finished_bookings() -> None:
     for therapist_id in set(finished_bookings.values_list("therapist_id", flat=True)):
         with transaction.atomic():
             lock_therapists(therapist_ids=[therapist_id])
-            finished_bookings.filter(therapist_id=therapist_id).update(
-                status=BookingStatus.COMPLETED
-            )
+            for booking in finished_bookings.filter(therapist_id=therapist_id):
+                booking.status = BookingStatus.COMPLETED
+                booking.save(update_fields=["status"])
+                publish_booking_event(booking, EventType.BOOKING_UPDATED)
 
 
 def hash_check_in_code(code: str) -> str:

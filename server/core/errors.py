@@ -24,6 +24,7 @@ class Reason(StrEnum):
     NOT_ACCEPTABLE = "not_acceptable", 406
     PAYLOAD_TOO_LARGE = "payload_too_large", 413
     UNSUPPORTED_MEDIA_TYPE = "unsupported_media_type", 415
+    UPGRADE_REQUIRED = "upgrade_required", 426
     RATE_LIMIT_EXCEEDED = "rate_limit_exceeded", 429
     SERVER_ERROR = "server_error", 500
 
@@ -41,6 +42,12 @@ class Reason(StrEnum):
     # Profile
     PROFILE_EXISTS = "profile_exists", 409
     TERMS_OUTDATED = "terms_outdated", 409
+    INVALID_IMAGE = "invalid_image", 400
+    DELETION_BLOCKED = "deletion_blocked", 409
+
+    # Availability
+    INVALID_RANGE = "invalid_range", 400
+    OVERLAPPING_RANGES = "overlapping_ranges", 400
 
     # Memberships and bookings
     DUPLICATE_REQUEST = "duplicate_request", 409
@@ -57,6 +64,14 @@ class Reason(StrEnum):
     NO_ELIGIBLE_BOOKING = "no_eligible_booking", 409
     AMBIGUOUS_BOOKING = "ambiguous_booking", 409
     CODE_ENTRY_LOCKED = "code_entry_locked", 429
+
+    # Reviews
+    REVIEW_EXISTS = "review_exists", 409
+    BOOKING_NOT_COMPLETED = "booking_not_completed", 409
+
+    # SOS
+    SOS_ALREADY_ACTIVE = "sos_already_active", 409
+    SOS_CLOSED = "sos_closed", 409
 
 
 class ApiError(Exception):

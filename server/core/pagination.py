@@ -1,5 +1,4 @@
-from dataclasses import dataclass
-from typing import Any
+from typing import Any, TypedDict
 from urllib.parse import parse_qs, urlsplit
 
 from django.core.exceptions import ValidationError
@@ -17,8 +16,7 @@ DEFAULT_PAGE_SIZE = 30
 CURSOR_PARAMETER = OpenApiParameter("cursor", description="`nextCursor` of the previous page.")
 
 
-@dataclass(frozen=True)
-class Page:
+class Page(TypedDict):
     results: list[Any]
     next_cursor: str | None
 
@@ -41,4 +39,4 @@ def get_page(
 
     next_link = paginator.get_next_link()
     next_cursor = parse_qs(urlsplit(next_link).query)["cursor"][0] if next_link else None
-    return Page(results, next_cursor)
+    return Page(results=results, next_cursor=next_cursor)

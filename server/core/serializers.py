@@ -9,11 +9,10 @@ def to_camel_case(name: str) -> str:
 
 
 class ResponseSerializer(serializers.Serializer):
-    """Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-    Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-    DRF would not find the `validate_<field>` methods of renamed fields.
-    """
+    # Base of every response shape. Fields are declared in snake_case and emitted in camelCase,
+    # which avoids converting the keys of every row. Do not use it for input: DRF would not find
+    # the `validate_<field>` methods of renamed fields. (A docstring here would become the OpenAPI
+    # description of every subclass.)
 
     def get_fields(self) -> dict[str, serializers.Field]:
         fields = {}

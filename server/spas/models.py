@@ -9,6 +9,8 @@ from core.models import BaseModel
 from spas.search import normalize_search_text
 from therapists.models import Therapist
 
+MAX_WEBHOOK_URL_LENGTH = 500
+
 
 class Spa(BaseModel):
     name = models.CharField(max_length=120)
@@ -76,3 +78,9 @@ class Membership(BaseModel):
                 condition=Q(status__in=[MembershipStatus.PENDING, MembershipStatus.APPROVED]),
             )
         ]
+
+
+class WebhookEndpoint(BaseModel):
+    spa = models.OneToOneField(Spa, on_delete=models.CASCADE, related_name="webhook_endpoint")
+    url = models.URLField(max_length=MAX_WEBHOOK_URL_LENGTH)
+    secret = models.CharField(max_length=64)

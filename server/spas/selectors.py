@@ -4,6 +4,7 @@ from django.db.models import QuerySet
 
 from core.errors import ApiError, Reason
 from spas.models import Membership, MembershipStatus, Spa
+from therapists.models import Therapist
 
 
 def get_approved_memberships(*, therapist_id: UUID) -> QuerySet[Membership]:
@@ -17,3 +18,9 @@ def get_member_spa(*, therapist_id: UUID, spa_id: UUID) -> Spa:
     if membership is None:
         raise ApiError(Reason.MEMBERSHIP_REQUIRED, f"No approved membership at spa {spa_id}.")
     return membership.spa
+
+
+def get_approved_therapists(*, spa: Spa) -> QuerySet[Therapist]:
+    return Therapist.objects.filter(
+        memberships__spa=spa, memberships__status=MembershipStatus.APPROVED
+    )

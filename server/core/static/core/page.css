@@ -130,9 +130,15 @@ a {
   color: var(--text-secondary);
 }
 
+.notice,
 .error {
   padding: 12px 16px;
   border-radius: 12px;
+  background: var(--primary-container);
+  color: var(--on-primary-container);
+}
+
+.error {
   background: var(--error-container);
   color: var(--error);
 }

@@ -1,0 +1,53 @@
+"""Stores outgoing messages. `notifications.tasks` sends each one at least once."""
+
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from notifications.models import Channel, Delivery, DeliveryStatus
+from notifications.tasks import enqueue_delivery
+
+
+def create_delivery(
+    *,
+    channel: Channel,
+    recipient: str,
+    body: str,
+    therapist_id: UUID,
+    subject: str = "",
+    signing_secret: str = "",
+    source_id: UUID | None = None,
+) -> Delivery:
+    delivery = Delivery.objects.create(
+        channel=channel,
+        recipient=recipient,
+        subject=subject,
+        body=body,
+        signing_secret=signing_secret,
+        therapist_id=therapist_id,
+        source_id=source_id,
+    )
+    # If Redis is down, `robust` logs the error and `enqueue_due_deliveries` finds the row later.
+    transaction.on_commit(lambda: enqueue_delivery(delivery), robust=True)
+    return delivery
+
+
+def discard_pending_deliveries(*, source_id: UUID) -> None:
+    """Delete the unsent messages of `source_id`, except those that a worker is sending."""
+    deliveries = Delivery.objects.filter(source_id=source_id, status=DeliveryStatus.PENDING)
+    for delivery in deliveries.select_for_update(skip_locked=True):
+        delivery.delete()
+
+
+def redirect_unsent_webhooks(*, previous_secret: str, url: str, secret: str) -> None:
+    Delivery.objects.filter(signing_secret=previous_secret).exclude(
+        status=DeliveryStatus.SENT
+    ).update(recipient=url, signing_secret=secret, next_attempt_at=timezone.now())
+
+
+def retry_delivery(*, delivery: Delivery) -> None:
+    """Give a failed delivery a new series of attempts."""
+    Delivery.objects.filter(id=delivery.id, status=DeliveryStatus.FAILED).update(
+        status=DeliveryStatus.PENDING, attempt_count=0, next_attempt_at=timezone.now()
+    )
