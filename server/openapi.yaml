@@ -146,6 +146,64 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: A refusal or a server error.
+  /availability:
+    get:
+      operationId: getAvailability
+      tags:
+      - availability
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Availability'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+    put:
+      operationId: replaceAvailability
+      description: Replace the weekly hours. No booking is changed.
+      tags:
+      - availability
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WeekInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Availability'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
   /bookings:
     get:
       operationId: listBookings
@@ -297,6 +355,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Config'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /deletion-blockers:
+    get:
+      operationId: listDeletionBlockers
+      tags:
+      - deletion-blockers
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionBlockerList'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /events:
+    get:
+      operationId: subscribeToEvents
+      description: |-
+        A WebSocket. Send `{"accessToken": "…"}` as the first frame.
+
+        The server answers with a `subscribed` event, then sends one event per change. Close code
+        4401 means that the token is invalid or revoked.
+      tags:
+      - events
+      responses:
+        '101':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LiveEvent'
           description: ''
         4XX:
           content:
@@ -561,6 +674,115 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: A refusal or a server error.
+  /partner/reviews:
+    post:
+      operationId: createReview
+      description: Requires a platform key.
+      tags:
+      - partner
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewReviewRequest'
+        required: true
+      security:
+      - apiKeyAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Review'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /partner/sos:
+    get:
+      operationId: listSpaSosAlerts
+      description: Requires a spa key.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: '`nextCursor` of the previous page.'
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - active
+          - false_alarm
+          - resolved
+      tags:
+      - partner
+      security:
+      - apiKeyAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SpaSosAlertPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /partner/sos/{id}/acknowledge:
+    post:
+      operationId: acknowledgeSosAlert
+      description: Stop the repeats, and show the therapist that a manager has seen
+        the alert.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - partner
+      security:
+      - apiKeyAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SpaSosAlert'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
   /partner/spas:
     post:
       operationId: createSpa
@@ -581,6 +803,253 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Spa'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /partner/therapists:
+    get:
+      operationId: listSpaTherapists
+      description: List the spa's approved therapists with their weekly hours.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - partner
+      security:
+      - apiKeyAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /partner/therapists/{id}:
+    patch:
+      operationId: setPriorityStatus
+      description: Requires a platform key.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - partner
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PriorityUpdateRequest'
+        required: true
+      security:
+      - apiKeyAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TherapistPriority'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /partner/webhook:
+    put:
+      operationId: setWebhookEndpoint
+      description: Set the spa's webhook URL. Every call returns a new signing secret.
+      tags:
+      - partner
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WebhookInputRequest'
+        required: true
+      security:
+      - apiKeyAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WebhookEndpoint'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /reviews:
+    get:
+      operationId: listReviews
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: '`nextCursor` of the previous page.'
+      - in: query
+        name: rating
+        schema:
+          type: integer
+        description: From 1 to 5.
+      tags:
+      - reviews
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReviewPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /sos:
+    post:
+      operationId: raiseSosAlert
+      description: Raise an alert. A repeat with the same `id` returns the same alert.
+      tags:
+      - sos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSosAlertRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SosAlert'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /sos/{id}:
+    get:
+      operationId: getSosAlert
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SosAlert'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+    patch:
+      operationId: updateSosAlert
+      description: Close an alert, or attach a location to it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sos
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SosAlertUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SosAlert'
           description: ''
         4XX:
           content:
@@ -689,27 +1158,154 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: A refusal or a server error.
+    patch:
+      operationId: updateProfile
+      tags:
+      - therapists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Therapist'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+    delete:
+      operationId: deleteAccount
+      tags:
+      - deletion
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /therapists/me/photo:
+    put:
+      operationId: replacePhoto
+      tags:
+      - therapists
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Therapist'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+    delete:
+      operationId: removePhoto
+      tags:
+      - therapists
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Therapist'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
 components:
   schemas:
     AccessToken:
       type: object
-      description: |-
-        Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-        Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-        DRF would not find the `validate_<field>` methods of renamed fields.
       properties:
         accessToken:
           type: string
       required:
       - accessToken
+    Availability:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/AvailabilityDay'
+      required:
+      - days
+    AvailabilityDay:
+      type: object
+      description: A day off has no ranges.
+      properties:
+        weekday:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: 0 is Monday.
+        dayOff:
+          type: boolean
+        ranges:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeRange'
+          maxItems: 12
+      required:
+      - dayOff
+      - ranges
+      - weekday
     Booking:
       type: object
-      description: |-
-        Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-        Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-        DRF would not find the `validate_<field>` methods of renamed fields.
       properties:
         id:
           type: string
@@ -835,11 +1431,6 @@ components:
       - therapistId
     BookingList:
       type: object
-      description: |-
-        Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-        Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-        DRF would not find the `validate_<field>` methods of renamed fields.
       properties:
         results:
           type: array
@@ -871,11 +1462,6 @@ components:
       type: string
     CheckInToken:
       type: object
-      description: |-
-        Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-        Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-        DRF would not find the `validate_<field>` methods of renamed fields.
       properties:
         qrPayload:
           type: string
@@ -896,6 +1482,11 @@ components:
       - expiresInMs
       - issuedAt
       - qrPayload
+    ClosedSosStatus:
+      enum:
+      - resolved
+      - false_alarm
+      type: string
     CodeVerificationRequest:
       type: object
       properties:
@@ -910,11 +1501,6 @@ components:
       - phone
     Config:
       type: object
-      description: |-
-        Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-        Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-        DRF would not find the `validate_<field>` methods of renamed fields.
       properties:
         termsVersion:
           type: string
@@ -932,13 +1518,59 @@ components:
       - supportUrl
       - termsUrl
       - termsVersion
+    DayInputRequest:
+      type: object
+      properties:
+        weekday:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: 0 is Monday.
+        dayOff:
+          type: boolean
+        ranges:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeRangeRequest'
+          maxItems: 12
+      required:
+      - dayOff
+      - ranges
+      - weekday
+    DeletionBlocker:
+      type: object
+      description: '`spa` and `bookingCount` describe an `active_bookings` blocker.'
+      properties:
+        type:
+          $ref: '#/components/schemas/DeletionBlockerType'
+        spa:
+          allOf:
+          - $ref: '#/components/schemas/Spa'
+          nullable: true
+        bookingCount:
+          type: integer
+      required:
+      - bookingCount
+      - spa
+      - type
+    DeletionBlockerList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletionBlocker'
+      required:
+      - results
+    DeletionBlockerType:
+      enum:
+      - active_bookings
+      - payment_pending
+      - refund_pending
+      - active_sos
+      type: string
     ErrorBody:
       type: object
-      description: |-
-        Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-        Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-        DRF would not find the `validate_<field>` methods of renamed fields.
       properties:
         reason:
           $ref: '#/components/schemas/ErrorReason'
@@ -967,6 +1599,7 @@ components:
       - not_acceptable
       - payload_too_large
       - unsupported_media_type
+      - upgrade_required
       - rate_limit_exceeded
       - server_error
       - invalid_phone
@@ -980,6 +1613,10 @@ components:
       - sms_unavailable
       - profile_exists
       - terms_outdated
+      - invalid_image
+      - deletion_blocked
+      - invalid_range
+      - overlapping_ranges
       - duplicate_request
       - membership_exists
       - active_bookings_exist
@@ -992,14 +1629,87 @@ components:
       - no_eligible_booking
       - ambiguous_booking
       - code_entry_locked
+      - review_exists
+      - booking_not_completed
+      - sos_already_active
+      - sos_closed
       type: string
+    LiveEvent:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/LiveEventType'
+        id:
+          type: string
+          format: uuid
+          description: The record that changed.
+      required:
+      - id
+      - type
+    LiveEventType:
+      enum:
+      - subscribed
+      - membership_approved
+      - membership_rejected
+      - membership_removed
+      - booking_assigned
+      - booking_unassigned
+      - booking_moved
+      - booking_cancelled
+      - booking_checked_in
+      - booking_updated
+      - review_received
+      - sos_updated
+      - profile_updated
+      type: string
+    Member:
+      type: object
+      description: The part of a therapist's profile that spas see.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        bio:
+          type: string
+        experienceYears:
+          type: integer
+        specialties:
+          type: array
+          items:
+            type: string
+        photoUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        availability:
+          allOf:
+          - $ref: '#/components/schemas/Availability'
+          readOnly: true
+      required:
+      - availability
+      - bio
+      - displayName
+      - experienceYears
+      - id
+      - photoUrl
+      - specialties
+    MemberPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Membership:
       type: object
-      description: |-
-        Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-        Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-        DRF would not find the `validate_<field>` methods of renamed fields.
       properties:
         id:
           type: string
@@ -1029,11 +1739,6 @@ components:
       type: string
     MembershipList:
       type: object
-      description: |-
-        Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-        Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-        DRF would not find the `validate_<field>` methods of renamed fields.
       properties:
         results:
           type: array
@@ -1071,6 +1776,47 @@ components:
           type: string
           format: uuid
       required:
+      - spaId
+    NewReviewRequest:
+      type: object
+      properties:
+        bookingId:
+          type: string
+          format: uuid
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+        comment:
+          type: string
+          maxLength: 2000
+      required:
+      - bookingId
+      - rating
+    NewSosAlertRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the app.
+        spaId:
+          type: string
+          format: uuid
+      required:
+      - id
       - spaId
     NewSpaRequest:
       type: object
@@ -1120,11 +1866,6 @@ components:
       - timezone
     PartnerBooking:
       type: object
-      description: |-
-        Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-        Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-        DRF would not find the `validate_<field>` methods of renamed fields.
       properties:
         id:
           type: string
@@ -1202,11 +1943,6 @@ components:
       - therapistId
     PartnerMembership:
       type: object
-      description: |-
-        Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-        Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-        DRF would not find the `validate_<field>` methods of renamed fields.
       properties:
         id:
           type: string
@@ -1237,11 +1973,6 @@ components:
       - therapistId
     PartnerMembershipPage:
       type: object
-      description: |-
-        Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-        Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-        DRF would not find the `validate_<field>` methods of renamed fields.
       properties:
         results:
           type: array
@@ -1261,6 +1992,15 @@ components:
           minLength: 1
       required:
       - phone
+    PhotoUploadRequest:
+      type: object
+      properties:
+        photo:
+          type: string
+          format: binary
+          description: JPEG, PNG or WebP, up to 10 MB and 50 megapixels.
+      required:
+      - photo
     PriorityStatus:
       enum:
       - none
@@ -1268,6 +2008,34 @@ components:
       - payment_pending
       - refund_pending
       type: string
+    PriorityUpdateRequest:
+      type: object
+      properties:
+        priorityStatus:
+          $ref: '#/components/schemas/PriorityStatus'
+      required:
+      - priorityStatus
+    ProfileUpdateRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 80
+        bio:
+          type: string
+          maxLength: 500
+        experienceYears:
+          type: integer
+          maximum: 60
+          minimum: 0
+        specialties:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 12
     PublicProfile:
       type: object
       description: The part of a therapist's profile that spas see.
@@ -1285,12 +2053,71 @@ components:
           type: array
           items:
             type: string
+        photoUrl:
+          type: string
+          nullable: true
+          readOnly: true
       required:
       - bio
       - displayName
       - experienceYears
       - id
+      - photoUrl
       - specialties
+    Review:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        bookingId:
+          type: string
+          format: uuid
+        serviceName:
+          type: string
+        rating:
+          type: integer
+        comment:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - bookingId
+      - comment
+      - createdAt
+      - id
+      - rating
+      - serviceName
+    ReviewPage:
+      type: object
+      description: The average and the counts cover all of the therapist's reviews,
+        whatever the filter.
+      properties:
+        averageRating:
+          type: number
+          format: double
+          nullable: true
+        reviewCount:
+          type: integer
+        ratingCounts:
+          type: object
+          additionalProperties:
+            type: integer
+          description: Keyed by rating, from "1" to "5".
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Review'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - averageRating
+      - nextCursor
+      - ratingCounts
+      - results
+      - reviewCount
     ScanRequest:
       type: object
       properties:
@@ -1310,11 +2137,6 @@ components:
       - qrPayload
     SentCode:
       type: object
-      description: |-
-        Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-        Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-        DRF would not find the `validate_<field>` methods of renamed fields.
       properties:
         resendAfterSec:
           type: integer
@@ -1322,11 +2144,6 @@ components:
       - resendAfterSec
     SignIn:
       type: object
-      description: |-
-        Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-        Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-        DRF would not find the `validate_<field>` methods of renamed fields.
       properties:
         accessToken:
           type: string
@@ -1356,13 +2173,79 @@ components:
       - ageConfirmed
       - displayName
       - termsVersion
+    SosAlert:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        spaId:
+          type: string
+          format: uuid
+        therapistId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/SosStatus'
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        deliveredAt:
+          type: string
+          format: date-time
+          nullable: true
+        acknowledgedAt:
+          type: string
+          format: date-time
+          nullable: true
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - acknowledgedAt
+      - closedAt
+      - createdAt
+      - deliveredAt
+      - id
+      - lat
+      - lng
+      - spaId
+      - status
+      - therapistId
+    SosAlertUpdateRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        status:
+          $ref: '#/components/schemas/ClosedSosStatus'
+    SosStatus:
+      enum:
+      - active
+      - resolved
+      - false_alarm
+      type: string
     Spa:
       type: object
-      description: |-
-        Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-        Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-        DRF would not find the `validate_<field>` methods of renamed fields.
       properties:
         id:
           type: string
@@ -1417,16 +2300,84 @@ components:
       - phone
     SpaPage:
       type: object
-      description: |-
-        Base of every response shape. Fields are declared in snake_case and emitted in camelCase.
-
-        Renaming the fields once avoids converting the keys of every row. Do not use it for input:
-        DRF would not find the `validate_<field>` methods of renamed fields.
       properties:
         results:
           type: array
           items:
             $ref: '#/components/schemas/Spa'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    SpaSosAlert:
+      type: object
+      description: An alert as its spa sees it. No other response gives a spa the
+        therapist's phone number.
+      properties:
+        id:
+          type: string
+          format: uuid
+        spaId:
+          type: string
+          format: uuid
+        therapistId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/SosStatus'
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        deliveredAt:
+          type: string
+          format: date-time
+          nullable: true
+        acknowledgedAt:
+          type: string
+          format: date-time
+          nullable: true
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+        therapistName:
+          type: string
+        therapistPhone:
+          type: string
+          nullable: true
+        room:
+          type: string
+      required:
+      - acknowledgedAt
+      - closedAt
+      - createdAt
+      - deliveredAt
+      - id
+      - lat
+      - lng
+      - room
+      - spaId
+      - status
+      - therapistId
+      - therapistName
+      - therapistPhone
+    SpaSosAlertPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SpaSosAlert'
         nextCursor:
           type: string
           nullable: true
@@ -1450,6 +2401,10 @@ components:
           type: array
           items:
             type: string
+        photoUrl:
+          type: string
+          nullable: true
+          readOnly: true
         phone:
           type: string
         ageConfirmedAt:
@@ -1462,7 +2417,13 @@ components:
         createdAt:
           type: string
           format: date-time
+        activeSosId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
       required:
+      - activeSosId
       - ageConfirmedAt
       - bio
       - createdAt
@@ -1470,9 +2431,80 @@ components:
       - experienceYears
       - id
       - phone
+      - photoUrl
       - priorityStatus
       - specialties
       - termsVersion
+    TherapistPriority:
+      type: object
+      properties:
+        priorityStatus:
+          $ref: '#/components/schemas/PriorityStatus'
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - priorityStatus
+    TimeRange:
+      type: object
+      properties:
+        start:
+          type: string
+          pattern: ^[0-9]{1,2}:[0-5][0-9]$
+        end:
+          type: string
+          description: 24:00 is midnight at the end of the day.
+          pattern: ^[0-9]{1,2}:[0-5][0-9]$
+      required:
+      - end
+      - start
+    TimeRangeRequest:
+      type: object
+      properties:
+        start:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{1,2}:[0-5][0-9]$
+        end:
+          type: string
+          minLength: 1
+          description: 24:00 is midnight at the end of the day.
+          pattern: ^[0-9]{1,2}:[0-5][0-9]$
+      required:
+      - end
+      - start
+    WebhookEndpoint:
+      type: object
+      properties:
+        url:
+          type: string
+        secret:
+          type: string
+      required:
+      - secret
+      - url
+    WebhookInputRequest:
+      type: object
+      properties:
+        url:
+          type: string
+          minLength: 1
+          format: uri
+          maxLength: 500
+      required:
+      - url
+    WeekInputRequest:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/DayInputRequest'
+          maxItems: 7
+          minItems: 7
+      required:
+      - days
   securitySchemes:
     apiKeyAuth:
       type: apiKey

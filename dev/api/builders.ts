@@ -38,6 +38,8 @@ export const buildTherapist = (
   bio: '',
   experienceYears: 0,
   specialties: [],
+  photoUrl: null,
+  activeSosId: null,
   ageConfirmedAt: '2027-01-01T00:00:00Z',
   termsVersion: '2027-01-08',
   priorityStatus: 'none',

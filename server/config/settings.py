@@ -26,6 +26,12 @@ SIGN_IN_REQUESTS_PER_IP_PER_HOUR: int = env.int("SIGN_IN_REQUESTS_PER_IP_PER_HOU
 
 SMS_GATEWAY_CLASS: str = env.str("SMS_GATEWAY_CLASS")
 
+WEBHOOKS_ALLOW_LOCAL_TARGETS = False
+
+vars().update(env.email_url("EMAIL_URL"))
+DEFAULT_FROM_EMAIL = OPERATOR_EMAIL
+EMAIL_TIMEOUT = 10
+
 # Django
 
 SECRET_KEY = env.str("SECRET_KEY")
@@ -50,7 +56,10 @@ INSTALLED_APPS = [
     "spas",
     "bookings",
     "memberships",
+    "availability",
     "checkin",
+    "reviews",
+    "sos",
     "profiles",
     "partners",
     "pages",
@@ -78,6 +87,7 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "max_size": env.int("DATABASE_POOL_SIZE", default=8),
 }
 
+MEDIA_ROOT = BASE_DIR / "media"
 STATIC_URL = "static/"
 STATIC_ROOT: Path | None = BASE_DIR / "staticfiles"
 
@@ -115,7 +125,11 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "BookingStatus": "bookings.models.BookingStatus",
         "CheckInMethod": "bookings.models.CheckInMethod",
+        "ClosedSosStatus": "sos.serializers.CLOSED_STATUSES",
+        "DeletionBlockerType": "profiles.selectors.BlockerType",
         "ErrorReason": "core.errors.Reason",
+        "LiveEventType": "notifications.events.EventType",
+        "SosStatus": "sos.models.SosStatus",
         "MembershipStatus": "spas.models.MembershipStatus",
         "MembershipDecision": "partners.serializers.memberships.MEMBERSHIP_DECISIONS",
     },
@@ -125,13 +139,39 @@ SPECTACULAR_SETTINGS = {
     ],
 }
 
-# Background jobs
+# Live events and background jobs
 
 REDIS_URL: str = env.str("REDIS_URL")
 
+CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        # `socket_timeout` must exceed the layer's 5 s blocking read, or idle sockets are closed.
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15}]},
+    }
+}
+
 CELERY_BROKER_URL = REDIS_URL
+# A request must not wait for an unreachable broker: its deliveries are already in the database.
+CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
+    "max_retries": 0,
+    "socket_connect_timeout": 1,
+    "socket_timeout": 2,
+}
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_TASK_QUEUES = {name: {"routing_key": name} for name in ("celery", "sms", "email", "webhook")}
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE = {
+    "enqueue-due-deliveries": {
+        "task": "notifications.tasks.enqueue_due_deliveries",
+        "schedule": timedelta(seconds=10),
+        # Sweeps that accumulate while no worker runs are dropped.
+        "options": {"expires": 10},
+    },
+    "repeat-unacknowledged-alerts": {
+        "task": "sos.tasks.repeat_unacknowledged_alerts",
+        "schedule": timedelta(seconds=10),
+    },
     "complete-finished-bookings": {
         "task": "bookings.tasks.complete_finished_bookings",
         "schedule": timedelta(minutes=1),

@@ -7,6 +7,10 @@ urlpatterns = [
     path("", include("spas.urls")),
     path("", include("memberships.urls")),
     path("", include("checkin.urls")),
+    path("", include("availability.urls")),
+    path("", include("reviews.urls")),
+    path("", include("sos.urls")),
+    path("", include("therapists.urls")),
     path("", include("pages.urls")),
     path("partner/", include("partners.urls")),
 ]

@@ -8,14 +8,25 @@ import environ
 # Variables that are already set take precedence over this file.
 environ.Env.read_env(Path(__file__).with_name("defaults.env"))
 
-from config.settings import *  # noqa: E402, F403
-from config.settings import BASE_DIR, DATABASES, INSTALLED_APPS, env  # noqa: E402
+from config.settings import *  # noqa: F403
+from config.settings import (
+    BASE_DIR,
+    CELERY_BROKER_TRANSPORT_OPTIONS,
+    DATABASES,
+    INSTALLED_APPS,
+    env,
+)
 
 DEBUG = True
 INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
 ROOT_URLCONF = "dev.urls"
 
-FAKE_SMS_PATH = BASE_DIR / "build" / f"sms-{DATABASES['default']['NAME']}.jsonl"
+# Servers on different databases, such as the dev and end-to-end ones, share no tasks or messages.
+DATABASE_NAME = DATABASES["default"]["NAME"]
+CELERY_BROKER_TRANSPORT_OPTIONS["global_keyprefix"] = f"{DATABASE_NAME}:"
+FAKE_SMS_PATH = BASE_DIR / "build" / f"sms-{DATABASE_NAME}.jsonl"
+
+WEBHOOKS_ALLOW_LOCAL_TARGETS = True
 
 SECURE_SSL_REDIRECT = False
 CSRF_COOKIE_SECURE = False

@@ -1,6 +1,6 @@
 from django.urls import path
 
-from partners.views import bookings, memberships, spas
+from partners.views import bookings, memberships, reviews, sos, spas, therapists, webhooks
 
 urlpatterns = [
     path("spas", spas.SpaListView.as_view()),
@@ -8,4 +8,10 @@ urlpatterns = [
     path("memberships/<uuid:id>", memberships.MembershipDetailView.as_view()),
     path("bookings/<str:external_id>", bookings.BookingDetailView.as_view()),
     path("checkin/scan", bookings.ScanView.as_view()),
+    path("therapists", therapists.TherapistListView.as_view()),
+    path("therapists/<uuid:id>", therapists.TherapistDetailView.as_view()),
+    path("reviews", reviews.ReviewListView.as_view()),
+    path("sos", sos.SosListView.as_view()),
+    path("sos/<uuid:id>/acknowledge", sos.SosAcknowledgementView.as_view()),
+    path("webhook", webhooks.WebhookView.as_view()),
 ]

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
@@ -6,6 +8,8 @@ from accounts.models import User
 
 MAX_NAME_LENGTH = 80
 MAX_BIO_LENGTH = 500
+MAX_EXPERIENCE_YEARS = 60
+MAX_SPECIALTY_COUNT = 12
 MAX_SPECIALTY_LENGTH = 40
 
 
@@ -26,6 +30,7 @@ class Therapist(models.Model):
     specialties = ArrayField(
         models.CharField(max_length=MAX_SPECIALTY_LENGTH), default=list, blank=True
     )
+    photo_id = models.UUIDField(null=True, blank=True, editable=False)
     age_confirmed_at = models.DateTimeField()
     terms_version = models.CharField(max_length=32)
     priority_status = models.CharField(
@@ -36,3 +41,7 @@ class Therapist(models.Model):
 
     def __str__(self) -> str:
         return self.display_name
+
+
+def get_photo_path(photo_id: UUID) -> str:
+    return f"photos/{photo_id}.jpg"

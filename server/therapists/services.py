@@ -1,11 +1,16 @@
-from uuid import UUID
+from typing import Any
+from uuid import UUID, uuid4
 
 from django.conf import settings
+from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
+from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import User
 from core.errors import ApiError, Reason
-from therapists.models import Therapist
+from notifications.events import EventType, publish_event
+from therapists.models import PriorityStatus, Therapist, get_photo_path
 
 
 def create_therapist(*, user: User, display_name: str, terms_version: str) -> Therapist:
@@ -42,3 +47,50 @@ def lock_therapist(*, therapist_id: UUID) -> Therapist:
     if not therapists or therapists[0].deleted_at:
         raise ApiError(Reason.NOT_FOUND, f"Therapist {therapist_id} does not exist.")
     return therapists[0]
+
+
+@transaction.atomic
+def update_profile(*, therapist_id: UUID, **changes: Any) -> Therapist:
+    therapist = lock_therapist(therapist_id=therapist_id)
+    for field_name, value in changes.items():
+        setattr(therapist, field_name, value)
+    therapist.save(update_fields=changes)
+    return therapist
+
+
+def set_priority_status(*, therapist_id: UUID, priority_status: str) -> Therapist:
+    therapist = update_profile(therapist_id=therapist_id, priority_status=priority_status)
+    publish_event(
+        therapist_id=therapist_id, event_type=EventType.PROFILE_UPDATED, record_id=therapist_id
+    )
+    return therapist
+
+
+@transaction.atomic
+def replace_photo(*, therapist_id: UUID, jpeg: bytes | None) -> Therapist:
+    """Store `jpeg` under a new id, or remove the photo if it is None."""
+    therapist = lock_therapist(therapist_id=therapist_id)
+    previous_photo_id = therapist.photo_id
+    therapist.photo_id = None
+    if jpeg:
+        therapist.photo_id = uuid4()
+        default_storage.save(get_photo_path(therapist.photo_id), ContentFile(jpeg))
+    therapist.save(update_fields=["photo_id"])
+    # Before the commit, so that a storage failure cannot leave a file that no row refers to.
+    if previous_photo_id:
+        default_storage.delete(get_photo_path(previous_photo_id))
+    return therapist
+
+
+def erase_profile(*, therapist: Therapist) -> None:
+    """Blank the personal fields. The row remains, because the spas' bookings refer to it."""
+    replace_photo(therapist_id=therapist.pk, jpeg=None)
+    update_profile(
+        therapist_id=therapist.pk,
+        display_name="",
+        bio="",
+        experience_years=0,
+        specialties=[],
+        priority_status=PriorityStatus.NONE,
+        deleted_at=timezone.now(),
+    )

@@ -1,12 +1,18 @@
 import {baseApi as api} from './baseApi';
 export const addTagTypes = [
   'auth',
+  'availability',
   'bookings',
   'checkin',
   'config',
+  'deletion-blockers',
+  'events',
   'memberships',
+  'reviews',
+  'sos',
   'spas',
   'therapists',
+  'deletion',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -61,6 +67,24 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['auth'],
       }),
+      getAvailability: build.query<
+        GetAvailabilityApiResponse,
+        GetAvailabilityApiArg
+      >({
+        query: () => ({url: `/availability`}),
+        providesTags: ['availability'],
+      }),
+      replaceAvailability: build.mutation<
+        ReplaceAvailabilityApiResponse,
+        ReplaceAvailabilityApiArg
+      >({
+        query: queryArg => ({
+          url: `/availability`,
+          method: 'PUT',
+          body: queryArg,
+        }),
+        invalidatesTags: ['availability'],
+      }),
       listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
         query: queryArg => ({
           url: `/bookings`,
@@ -103,6 +127,20 @@ const injectedRtkApi = api
         query: () => ({url: `/config`}),
         providesTags: ['config'],
       }),
+      listDeletionBlockers: build.query<
+        ListDeletionBlockersApiResponse,
+        ListDeletionBlockersApiArg
+      >({
+        query: () => ({url: `/deletion-blockers`}),
+        providesTags: ['deletion-blockers'],
+      }),
+      subscribeToEvents: build.query<
+        SubscribeToEventsApiResponse,
+        SubscribeToEventsApiArg
+      >({
+        query: () => ({url: `/events`}),
+        providesTags: ['events'],
+      }),
       listMemberships: build.query<
         ListMembershipsApiResponse,
         ListMembershipsApiArg
@@ -134,6 +172,40 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['memberships'],
       }),
+      listReviews: build.query<ListReviewsApiResponse, ListReviewsApiArg>({
+        query: queryArg => ({
+          url: `/reviews`,
+          params: {
+            cursor: queryArg.cursor,
+            rating: queryArg.rating,
+          },
+        }),
+        providesTags: ['reviews'],
+      }),
+      raiseSosAlert: build.mutation<
+        RaiseSosAlertApiResponse,
+        RaiseSosAlertApiArg
+      >({
+        query: queryArg => ({url: `/sos`, method: 'POST', body: queryArg}),
+        invalidatesTags: ['sos'],
+      }),
+      getSosAlert: build.query<GetSosAlertApiResponse, GetSosAlertApiArg>({
+        query: queryArg => ({
+          url: `/sos/${encodeURIComponent(String(queryArg))}`,
+        }),
+        providesTags: ['sos'],
+      }),
+      updateSosAlert: build.mutation<
+        UpdateSosAlertApiResponse,
+        UpdateSosAlertApiArg
+      >({
+        query: queryArg => ({
+          url: `/sos/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.sosAlertUpdateRequest,
+        }),
+        invalidatesTags: ['sos'],
+      }),
       searchSpas: build.query<SearchSpasApiResponse, SearchSpasApiArg>({
         query: queryArg => ({
           url: `/spas`,
@@ -159,6 +231,38 @@ const injectedRtkApi = api
         query: () => ({url: `/therapists/me`}),
         providesTags: ['therapists'],
       }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: queryArg => ({
+          url: `/therapists/me`,
+          method: 'PATCH',
+          body: queryArg,
+        }),
+        invalidatesTags: ['therapists'],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({url: `/therapists/me`, method: 'DELETE'}),
+        invalidatesTags: ['deletion'],
+      }),
+      replacePhoto: build.mutation<ReplacePhotoApiResponse, ReplacePhotoApiArg>(
+        {
+          query: queryArg => ({
+            url: `/therapists/me/photo`,
+            method: 'PUT',
+            body: queryArg,
+          }),
+          invalidatesTags: ['therapists'],
+        },
+      ),
+      removePhoto: build.mutation<RemovePhotoApiResponse, RemovePhotoApiArg>({
+        query: () => ({url: `/therapists/me/photo`, method: 'DELETE'}),
+        invalidatesTags: ['therapists'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -173,6 +277,10 @@ export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
 export type VerifySignInCodeApiResponse = /** status 200  */ SignIn;
 export type VerifySignInCodeApiArg = CodeVerificationRequest;
+export type GetAvailabilityApiResponse = /** status 200  */ Availability;
+export type GetAvailabilityApiArg = void;
+export type ReplaceAvailabilityApiResponse = /** status 200  */ Availability;
+export type ReplaceAvailabilityApiArg = WeekInputRequest;
 export type ListBookingsApiResponse = /** status 200  */ BookingList;
 export type ListBookingsApiArg = {
   /** First service date. */
@@ -188,6 +296,11 @@ export type IssueCheckInTokenApiResponse = /** status 200  */ CheckInToken;
 export type IssueCheckInTokenApiArg = NewCheckInTokenRequest;
 export type GetConfigApiResponse = /** status 200  */ Config;
 export type GetConfigApiArg = void;
+export type ListDeletionBlockersApiResponse =
+  /** status 200  */ DeletionBlockerList;
+export type ListDeletionBlockersApiArg = void;
+export type SubscribeToEventsApiResponse = unknown;
+export type SubscribeToEventsApiArg = void;
 export type ListMembershipsApiResponse = /** status 200  */ MembershipList;
 export type ListMembershipsApiArg = void;
 export type RequestMembershipApiResponse = /** status 201  */ Membership;
@@ -197,6 +310,22 @@ export type EndMembershipApiArg = {
   id: string;
   /** Cancel only: refuse if the request has been approved meanwhile. */
   status?: 'pending';
+};
+export type ListReviewsApiResponse = /** status 200  */ ReviewPage;
+export type ListReviewsApiArg = {
+  /** `nextCursor` of the previous page. */
+  cursor?: string;
+  /** From 1 to 5. */
+  rating?: number;
+};
+export type RaiseSosAlertApiResponse = /** status 201  */ SosAlert;
+export type RaiseSosAlertApiArg = NewSosAlertRequest;
+export type GetSosAlertApiResponse = /** status 200  */ SosAlert;
+export type GetSosAlertApiArg = string;
+export type UpdateSosAlertApiResponse = /** status 200  */ SosAlert;
+export type UpdateSosAlertApiArg = {
+  id: string;
+  sosAlertUpdateRequest: SosAlertUpdateRequest;
 };
 export type SearchSpasApiResponse = /** status 200  */ SpaPage;
 export type SearchSpasApiArg = {
@@ -209,6 +338,14 @@ export type CreateProfileApiResponse = /** status 201  */ Therapist;
 export type CreateProfileApiArg = SignUpRequest;
 export type GetProfileApiResponse = /** status 200  */ Therapist;
 export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200  */ Therapist;
+export type UpdateProfileApiArg = ProfileUpdateRequest;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type ReplacePhotoApiResponse = /** status 200  */ Therapist;
+export type ReplacePhotoApiArg = PhotoUploadRequest;
+export type RemovePhotoApiResponse = /** status 200  */ Therapist;
+export type RemovePhotoApiArg = void;
 export type SentCode = {
   resendAfterSec: number;
 };
@@ -223,6 +360,7 @@ export type ErrorReason =
   | 'not_acceptable'
   | 'payload_too_large'
   | 'unsupported_media_type'
+  | 'upgrade_required'
   | 'rate_limit_exceeded'
   | 'server_error'
   | 'invalid_phone'
@@ -236,6 +374,10 @@ export type ErrorReason =
   | 'sms_unavailable'
   | 'profile_exists'
   | 'terms_outdated'
+  | 'invalid_image'
+  | 'deletion_blocked'
+  | 'invalid_range'
+  | 'overlapping_ranges'
   | 'duplicate_request'
   | 'membership_exists'
   | 'active_bookings_exist'
@@ -247,7 +389,11 @@ export type ErrorReason =
   | 'qr_token_expired'
   | 'no_eligible_booking'
   | 'ambiguous_booking'
-  | 'code_entry_locked';
+  | 'code_entry_locked'
+  | 'review_exists'
+  | 'booking_not_completed'
+  | 'sos_already_active'
+  | 'sos_closed';
 export type ErrorBody = {
   reason: ErrorReason;
   detail: string;
@@ -271,6 +417,34 @@ export type SignIn = {
 export type CodeVerificationRequest = {
   phone: string;
   code: string;
+};
+export type TimeRange = {
+  start: string;
+  /** 24:00 is midnight at the end of the day. */
+  end: string;
+};
+export type AvailabilityDay = {
+  /** 0 is Monday. */
+  weekday: number;
+  dayOff: boolean;
+  ranges: TimeRange[];
+};
+export type Availability = {
+  days: AvailabilityDay[];
+};
+export type TimeRangeRequest = {
+  start: string;
+  /** 24:00 is midnight at the end of the day. */
+  end: string;
+};
+export type DayInputRequest = {
+  /** 0 is Monday. */
+  weekday: number;
+  dayOff: boolean;
+  ranges: TimeRangeRequest[];
+};
+export type WeekInputRequest = {
+  days: DayInputRequest[];
 };
 export type BookingStatus =
   | 'pending'
@@ -321,6 +495,8 @@ export type Config = {
   termsUrl: string;
   supportUrl: string;
 };
+export type DeletionBlockerType =
+  'active_bookings' | 'payment_pending' | 'refund_pending' | 'active_sos';
 export type Spa = {
   id: string;
   name: string;
@@ -332,6 +508,33 @@ export type Spa = {
   emergencyPhoneNumber: string;
   frontDeskPhoneNumber: string;
   active: boolean;
+};
+export type DeletionBlocker = {
+  type: DeletionBlockerType;
+  spa: Spa | null;
+  bookingCount: number;
+};
+export type DeletionBlockerList = {
+  results: DeletionBlocker[];
+};
+export type LiveEventType =
+  | 'subscribed'
+  | 'membership_approved'
+  | 'membership_rejected'
+  | 'membership_removed'
+  | 'booking_assigned'
+  | 'booking_unassigned'
+  | 'booking_moved'
+  | 'booking_cancelled'
+  | 'booking_checked_in'
+  | 'booking_updated'
+  | 'review_received'
+  | 'sos_updated'
+  | 'profile_updated';
+export type LiveEvent = {
+  type: LiveEventType;
+  /** The record that changed. */
+  id: string;
 };
 export type MembershipStatus =
   'pending' | 'approved' | 'rejected' | 'cancelled' | 'removed';
@@ -348,6 +551,50 @@ export type MembershipList = {
 export type NewMembershipRequest = {
   spaId: string;
 };
+export type Review = {
+  id: string;
+  bookingId: string;
+  serviceName: string;
+  rating: number;
+  comment: string;
+  createdAt: string;
+};
+export type ReviewPage = {
+  averageRating: number | null;
+  reviewCount: number;
+  /** Keyed by rating, from "1" to "5". */
+  ratingCounts: {
+    [key: string]: number;
+  };
+  results: Review[];
+  nextCursor: string | null;
+};
+export type SosStatus = 'active' | 'resolved' | 'false_alarm';
+export type SosAlert = {
+  id: string;
+  spaId: string;
+  therapistId: string;
+  status: SosStatus;
+  lat: number | null;
+  lng: number | null;
+  createdAt: string;
+  deliveredAt: string | null;
+  acknowledgedAt: string | null;
+  closedAt: string | null;
+};
+export type NewSosAlertRequest = {
+  lat?: number | null;
+  lng?: number | null;
+  /** Chosen by the app. */
+  id: string;
+  spaId: string;
+};
+export type ClosedSosStatus = 'resolved' | 'false_alarm';
+export type SosAlertUpdateRequest = {
+  lat?: number | null;
+  lng?: number | null;
+  status?: ClosedSosStatus;
+};
 export type SpaPage = {
   results: Spa[];
   nextCursor: string | null;
@@ -360,16 +607,28 @@ export type Therapist = {
   bio: string;
   experienceYears: number;
   specialties: string[];
+  photoUrl: string | null;
   phone: string;
   ageConfirmedAt: string;
   termsVersion: string;
   priorityStatus: PriorityStatus;
   createdAt: string;
+  activeSosId: string | null;
 };
 export type SignUpRequest = {
   displayName: string;
   ageConfirmed: boolean;
   termsVersion: string;
+};
+export type ProfileUpdateRequest = {
+  displayName?: string;
+  bio?: string;
+  experienceYears?: number;
+  specialties?: string[];
+};
+export type PhotoUploadRequest = {
+  /** JPEG, PNG or WebP, up to 10 MB and 50 megapixels. */
+  photo: Blob;
 };
 export const {
   useSendSignInCodeMutation,
@@ -377,15 +636,27 @@ export const {
   useResendSignInCodeMutation,
   useDeleteSessionMutation,
   useVerifySignInCodeMutation,
+  useGetAvailabilityQuery,
+  useReplaceAvailabilityMutation,
   useListBookingsQuery,
   useGetBookingQuery,
   useCheckInByCodeMutation,
   useIssueCheckInTokenMutation,
   useGetConfigQuery,
+  useListDeletionBlockersQuery,
+  useSubscribeToEventsQuery,
   useListMembershipsQuery,
   useRequestMembershipMutation,
   useEndMembershipMutation,
+  useListReviewsQuery,
+  useRaiseSosAlertMutation,
+  useGetSosAlertQuery,
+  useUpdateSosAlertMutation,
   useSearchSpasQuery,
   useCreateProfileMutation,
   useGetProfileQuery,
+  useUpdateProfileMutation,
+  useDeleteAccountMutation,
+  useReplacePhotoMutation,
+  useRemovePhotoMutation,
 } = injectedRtkApi;

@@ -1,7 +1,6 @@
 from rest_framework import serializers
 
 from bookings.models import BookingStatus
-from bookings.serializers import BookingSerializer
 from core.fields import CodeField, CurrencyField, InstantField, MoneyField, SingleLineField
 
 MAX_DURATION_MIN = 24 * 60
@@ -28,9 +27,3 @@ class ScanSerializer(serializers.Serializer):
     qr_payload = serializers.CharField()
     client_id = serializers.CharField(max_length=100)
     booking_id = serializers.UUIDField(required=False, allow_null=True)
-
-
-class PartnerBookingSerializer(BookingSerializer):
-    external_id = serializers.CharField()
-    therapist_id = serializers.UUIDField()
-    client_id = serializers.CharField()

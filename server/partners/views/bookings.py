@@ -2,13 +2,13 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from bookings.serializers import PartnerBookingSerializer
 from bookings.services import BookingInput, upsert_booking
 from checkin.services import check_in_by_scan
 from core.errors import ApiError, Reason
 from core.validation import validate_body
 from partners.serializers.bookings import (
     BookingInputSerializer,
-    PartnerBookingSerializer,
     ScanSerializer,
 )
 from partners.views.base import PlatformApiView, SpaApiView, get_request_spa

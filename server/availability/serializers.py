@@ -1,0 +1,48 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from availability.models import WEEKDAYS
+from availability.services import DayInput
+from core.serializers import ResponseSerializer
+
+MAX_RANGES_PER_DAY = 12
+
+
+class ClockTimeField(serializers.RegexField):
+    """`HH:mm`. The hour's leading zero is optional on input."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        error_messages = {"invalid": "Expected a time as HH:mm, such as 09:00."}
+        super().__init__(r"^[0-9]{1,2}:[0-5][0-9]$", error_messages=error_messages, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        return super().to_internal_value(data).zfill(len("HH:mm"))
+
+
+class TimeRangeSerializer(serializers.Serializer):
+    start = ClockTimeField()
+    end = ClockTimeField(help_text="24:00 is midnight at the end of the day.")
+
+
+class DayInputSerializer(serializers.Serializer):
+    weekday = serializers.IntegerField(min_value=0, max_value=6, help_text="0 is Monday.")
+    day_off = serializers.BooleanField()
+    ranges = serializers.ListField(child=TimeRangeSerializer(), max_length=MAX_RANGES_PER_DAY)
+
+
+class WeekInputSerializer(serializers.Serializer):
+    days = serializers.ListField(child=DayInputSerializer(), min_length=7, max_length=7)
+
+    def validate_days(self, days: list[DayInput]) -> list[DayInput]:
+        if {day["weekday"] for day in days} != set(WEEKDAYS):
+            raise serializers.ValidationError("Expected each weekday from 0 to 6 once.")
+        return days
+
+
+class AvailabilityDaySerializer(ResponseSerializer, DayInputSerializer):
+    """A day off has no ranges."""
+
+
+class AvailabilitySerializer(ResponseSerializer):
+    days = AvailabilityDaySerializer(many=True)
