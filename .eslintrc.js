@@ -13,6 +13,7 @@ const DEVICE_LIBRARY_IMPORTS = {
     'react-native-bootsplash',
     'react-native-camera-kit',
     'react-native-config',
+    'react-native-get-random-values',
     'react-native-haptic-feedback',
     'react-native-image-crop-picker',
     'react-native-inappbrowser-reborn',
@@ -38,7 +39,11 @@ module.exports = {
   root: true,
   extends: '@react-native',
   ignorePatterns: ['/build/', '/server/', '/src/api/generated.ts'],
-  rules: {'react/react-in-jsx-scope': 'off'},
+  plugins: ['simple-import-sort'],
+  rules: {
+    'react/react-in-jsx-scope': 'off',
+    'simple-import-sort/imports': 'error',
+  },
   overrides: [
     {
       files: ['*.ts', '*.tsx'],

@@ -10,6 +10,7 @@ import {AppThemeProvider} from './src/context/AppThemeProvider';
 import {LocaleProvider} from './src/context/LocaleProvider';
 import {ServicesProvider} from './src/context/ServicesProvider';
 import {NavigationRoot} from './src/navigation/NavigationRoot';
+import {ErrorBoundary} from './src/screens/recovery/ErrorBoundary';
 import type {AppServices} from './src/services/AppServices';
 import {StoreProvider} from './src/store/StoreProvider';
 
@@ -26,7 +27,9 @@ export const App = ({services}: AppProps) => (
           <StoreProvider>
             <LocaleProvider>
               <AppThemeProvider>
-                <NavigationRoot />
+                <ErrorBoundary>
+                  <NavigationRoot />
+                </ErrorBoundary>
                 <ToastHost />
               </AppThemeProvider>
             </LocaleProvider>

@@ -1,4 +1,13 @@
-import type {Booking, Membership, Spa, Therapist} from '../../src/api';
+import type {
+  AvailabilityDay,
+  Booking,
+  DeletionBlocker,
+  Membership,
+  Review,
+  SosAlert,
+  Spa,
+  Therapist,
+} from '../../src/api';
 import {
   buildMembership,
   buildTherapist,
@@ -15,6 +24,11 @@ export interface ApiRecords {
   memberships: Membership[];
   bookings: Booking[];
   bookingIdsByCheckInCode: Record<string, string>;
+  availabilityDays: AvailabilityDay[];
+  /** Newest first. */
+  reviews: Review[];
+  sosAlerts: SosAlert[];
+  deletionBlockers: DeletionBlocker[];
 }
 
 /** A therapist who is approved at one of two spas and has no bookings. */
@@ -27,5 +41,13 @@ export const createRecords = (
   memberships: [buildMembership()],
   bookings: [],
   bookingIdsByCheckInCode: {},
+  availabilityDays: Array.from({length: 7}, (_, weekday) => ({
+    weekday,
+    dayOff: true,
+    ranges: [],
+  })),
+  reviews: [],
+  sosAlerts: [],
+  deletionBlockers: [],
   ...overrides,
 });

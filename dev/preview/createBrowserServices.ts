@@ -1,10 +1,17 @@
 import type {AxiosAdapter} from 'axios';
 
 import type {AppServices} from '../../src/services/AppServices';
+import {createWebSocketPushGateway} from '../../src/services/WebSocketPushGateway';
 import {createFakeServices} from '../services/createFakeServices';
+import {biometrics} from './services/biometrics';
+import {camera} from './services/camera';
 import {connectivity} from './services/connectivity';
+import {geolocation} from './services/geolocation';
 import {localization} from './services/localization';
 import {createLocalStorage} from './services/localStorage';
+import {notifications} from './services/notifications';
+import {photoPicker} from './services/photoPicker';
+import {timePicker} from './services/timePicker';
 import {showSystemBanner} from './systemBanner';
 
 /** The fake services, with a browser equivalent for each one that a person would notice. */
@@ -27,4 +34,11 @@ export const createBrowserServices = (
       showSystemBanner('Phone', `Calling ${phoneNumber}`),
   },
   localization,
+  biometrics,
+  camera,
+  geolocation,
+  notifications,
+  photoPicker,
+  pushGateway: createWebSocketPushGateway(apiUrl),
+  timePicker,
 });

@@ -1,12 +1,22 @@
 import type {AxiosAdapter} from 'axios';
 
 import type {AppServices} from '../../src/services/AppServices';
+import {FakeBiometrics} from './FakeBiometrics';
 import {FakeBrowser} from './FakeBrowser';
+import {FakeCamera} from './FakeCamera';
 import {FakeConnectivity} from './FakeConnectivity';
+import {FakeCrashReporter} from './FakeCrashReporter';
 import {FakeDialer} from './FakeDialer';
+import {FakeGeolocation} from './FakeGeolocation';
 import {FakeHaptics} from './FakeHaptics';
 import {FakeLocalization} from './FakeLocalization';
+import {FakeNotifications} from './FakeNotifications';
+import {FakePermissions} from './FakePermissions';
+import {FakePhotoPicker} from './FakePhotoPicker';
+import {FakePushGateway} from './FakePushGateway';
+import {FakeScreenPrivacy} from './FakeScreenPrivacy';
 import {FakeStorage} from './FakeStorage';
+import {FakeTimePicker} from './FakeTimePicker';
 
 export const createFakeServices = (httpAdapter: AxiosAdapter) =>
   ({
@@ -19,4 +29,14 @@ export const createFakeServices = (httpAdapter: AxiosAdapter) =>
     dialer: new FakeDialer(),
     haptics: new FakeHaptics(),
     localization: new FakeLocalization(),
+    biometrics: new FakeBiometrics(),
+    camera: new FakeCamera(),
+    crashReporter: new FakeCrashReporter(),
+    geolocation: new FakeGeolocation(),
+    notifications: new FakeNotifications(),
+    permissions: new FakePermissions(),
+    photoPicker: new FakePhotoPicker(),
+    pushGateway: new FakePushGateway(),
+    screenPrivacy: new FakeScreenPrivacy(),
+    timePicker: new FakeTimePicker(),
   }) satisfies AppServices;

@@ -14,6 +14,8 @@ import {readAuthorizationHeader} from './httpClient';
 export interface Dependencies {
   services: AppServices;
   httpClient: AxiosInstance;
+  /** Resolves when the persisted slices have been written to storage. */
+  flushStorage: () => Promise<void>;
 }
 
 export interface ApiRequest extends Omit<AxiosRequestConfig, 'data'> {

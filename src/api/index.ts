@@ -2,4 +2,5 @@ export * from './checkIn';
 export * from './errors';
 export * from './generated';
 export {generatedApi as api} from './generated';
+export * from './reviews';
 export * from './schedule';

@@ -5,13 +5,17 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {spacing} from '../theme';
 
-/** The `contentContainerStyle` of a screen's list: gutters, gaps and the home indicator's inset. */
-export const useContentStyle = (): ViewStyle => {
+/** The bottom safe-area inset, or 0 on a tab screen, where the tab bar covers it. */
+export const useHomeIndicatorInset = (): number => {
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  return {
-    gap: spacing.gap,
-    padding: spacing.gutter,
-    paddingBottom: spacing.gutter + (isAboveTabBar ? 0 : insets.bottom),
-  };
+  return useContext(BottomTabBarHeightContext) === undefined
+    ? insets.bottom
+    : 0;
 };
+
+/** The `contentContainerStyle` of a screen's list. */
+export const useContentStyle = (): ViewStyle => ({
+  gap: spacing.gap,
+  padding: spacing.gutter,
+  paddingBottom: spacing.gutter + useHomeIndicatorInset(),
+});

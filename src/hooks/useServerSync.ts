@@ -1,7 +1,7 @@
 import {setupListeners} from '@reduxjs/toolkit/query/react';
 import {useEffect} from 'react';
 
-import {api, scheduleApi} from '../api';
+import {api, reviewsApi, scheduleApi} from '../api';
 import {useServices} from '../context/ServicesProvider';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {selectIsApproved} from '../store/selectors';
@@ -9,7 +9,7 @@ import {selectHasProfile} from '../store/sessionSlice';
 import {refreshTokenIfDue} from '../store/sessionThunks';
 import {addForegroundListener} from '../utils/appState';
 
-/** Keeps the token, and the data that `store/selectors` reads, current on every screen. */
+/** Keeps the token and the persisted queries current, whichever screen is open. */
 export const useServerSync = (): void => {
   const dispatch = useAppDispatch();
   const {connectivity} = useServices();
@@ -23,6 +23,12 @@ export const useServerSync = (): void => {
     skip: !hasProfile,
   });
   scheduleApi.endpoints.getSchedule.useQuerySubscription(undefined, {
+    skip: !isApproved,
+  });
+  api.endpoints.getAvailability.useQuerySubscription(undefined, {
+    skip: !isApproved,
+  });
+  reviewsApi.endpoints.getReviewPages.useInfiniteQuerySubscription(null, {
     skip: !isApproved,
   });
 

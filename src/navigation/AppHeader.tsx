@@ -1,5 +1,7 @@
 import {TopBar} from '../components/TopBar';
 import {CheckInButton} from '../screens/checkIn/CheckInButton';
+import {SosBanner} from '../screens/sos/SosBanner';
+import {SosButton} from '../screens/sos/SosButton';
 import {useAppSelector} from '../store/hooks';
 import {selectIsApproved} from '../store/selectors';
 
@@ -12,8 +14,12 @@ interface AppHeaderProps {
 export const AppHeader = ({title, onBack}: AppHeaderProps) => {
   const isApproved = useAppSelector(selectIsApproved);
   return (
-    <TopBar title={title} onBack={onBack}>
-      {isApproved && <CheckInButton />}
-    </TopBar>
+    <>
+      <TopBar title={title} onBack={onBack}>
+        {isApproved && <CheckInButton />}
+        <SosButton />
+      </TopBar>
+      <SosBanner />
+    </>
   );
 };

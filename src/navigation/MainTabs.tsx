@@ -5,7 +5,11 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 
+import {AvailabilityScreen} from '../screens/availability/AvailabilityScreen';
 import {ProfileTabScreen} from '../screens/profile/ProfileTabScreen';
+import {ReviewsScreen} from '../screens/reviews/ReviewsScreen';
+import {useAppSelector} from '../store/hooks';
+import {selectIsApproved} from '../store/selectors';
 import {AppHeader} from './AppHeader';
 import {BookingsTab} from './BookingsTab';
 import type {MainTabRoutes} from './routes';
@@ -21,6 +25,8 @@ const renderHeader = ({route, options}: BottomTabHeaderProps) => (
 
 export const MainTabs = () => {
   const {t} = useTranslation('navigation');
+  const isApproved = useAppSelector(selectIsApproved);
+
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
@@ -30,6 +36,20 @@ export const MainTabs = () => {
         component={BookingsTab}
         options={{title: t('bookings')}}
       />
+      {isApproved && (
+        <>
+          <Tabs.Screen
+            name="Availability"
+            component={AvailabilityScreen}
+            options={{title: t('availability')}}
+          />
+          <Tabs.Screen
+            name="Reviews"
+            component={ReviewsScreen}
+            options={{title: t('reviews')}}
+          />
+        </>
+      )}
       <Tabs.Screen
         name="Profile"
         component={ProfileTabScreen}

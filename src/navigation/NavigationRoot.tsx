@@ -4,6 +4,8 @@ import {Portal} from 'react-native-paper';
 
 import {useAppTheme} from '../context/AppThemeProvider';
 import {useServerSync} from '../hooks/useServerSync';
+import {LockGate} from '../screens/appLock/LockGate';
+import {SosSheet} from '../screens/sos/SosSheet';
 import {createNavigationTheme} from '../theme/libraryThemes';
 import {RootNavigator} from './RootNavigator';
 
@@ -16,10 +18,13 @@ export const NavigationRoot = () => {
     <NavigationContainer
       theme={navigationTheme}
       documentTitle={{enabled: false}}>
-      {/* Sheets and dialogs render here, where they can navigate. */}
-      <Portal.Host>
-        <RootNavigator />
-      </Portal.Host>
+      <LockGate>
+        {/* Sheets and dialogs render here, where they can navigate and the lock hides them. */}
+        <Portal.Host>
+          <RootNavigator />
+        </Portal.Host>
+      </LockGate>
+      <SosSheet />
     </NavigationContainer>
   );
 };

@@ -4,10 +4,17 @@ import {
 } from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
 
+import {AppLockScreen} from '../screens/appLock/AppLockScreen';
+import {PinSetupScreen} from '../screens/appLock/PinSetupScreen';
 import {PhoneSignInScreen} from '../screens/auth/PhoneSignInScreen';
 import {SignInCodeScreen} from '../screens/auth/SignInCodeScreen';
 import {SignUpScreen} from '../screens/auth/SignUpScreen';
 import {BookingDetailScreen} from '../screens/bookings/BookingDetailScreen';
+import {DeleteAccountScreen} from '../screens/deleteAccount/DeleteAccountScreen';
+import {JoinSpaScreen} from '../screens/joinSpa/JoinSpaScreen';
+import {MySpasScreen} from '../screens/joinSpa/MySpasScreen';
+import {CameraScreen} from '../screens/profile/CameraScreen';
+import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
 import {useAppSelector} from '../store/hooks';
 import {selectHasProfile, selectTherapistId} from '../store/sessionSlice';
 import {AppHeader} from './AppHeader';
@@ -45,6 +52,41 @@ export const RootNavigator = () => {
               name="BookingDetail"
               component={BookingDetailScreen}
               options={{title: t('bookingDetail')}}
+            />
+            <Stack.Screen
+              name="EditProfile"
+              component={EditProfileScreen}
+              options={{title: t('editProfile')}}
+            />
+            <Stack.Screen
+              name="Camera"
+              component={CameraScreen}
+              options={{title: t('camera')}}
+            />
+            <Stack.Screen
+              name="MySpas"
+              component={MySpasScreen}
+              options={{title: t('mySpas')}}
+            />
+            <Stack.Screen
+              name="JoinSpa"
+              component={JoinSpaScreen}
+              options={{title: t('joinSpa')}}
+            />
+            <Stack.Screen
+              name="AppLock"
+              component={AppLockScreen}
+              options={{title: t('appLock')}}
+            />
+            <Stack.Screen
+              name="PinSetup"
+              component={PinSetupScreen}
+              options={{title: t('appLock')}}
+            />
+            <Stack.Screen
+              name="DeleteAccount"
+              component={DeleteAccountScreen}
+              options={{title: t('deleteAccount')}}
             />
           </Stack.Group>
         </>

@@ -12,6 +12,8 @@ type TabName = keyof MainTabRoutes;
 
 const TAB_ICONS: Record<TabName, {selected: IconName; unselected: IconName}> = {
   Bookings: {selected: 'calendar-check', unselected: 'calendar-check-outline'},
+  Availability: {selected: 'clock', unselected: 'clock-outline'},
+  Reviews: {selected: 'star', unselected: 'star-outline'},
   Profile: {selected: 'account-circle', unselected: 'account-circle-outline'},
 };
 

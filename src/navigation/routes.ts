@@ -2,6 +2,8 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 
 export type MainTabRoutes = {
   Bookings: undefined;
+  Availability: undefined;
+  Reviews: undefined;
   Profile: undefined;
 };
 
@@ -11,6 +13,13 @@ export type RootRoutes = {
   SignUp: undefined;
   MainTabs: NavigatorScreenParams<MainTabRoutes> | undefined;
   BookingDetail: {bookingId: string};
+  EditProfile: {capturedPhotoUri: string} | undefined;
+  Camera: undefined;
+  MySpas: undefined;
+  JoinSpa: undefined;
+  AppLock: undefined;
+  PinSetup: {action: 'set' | 'change' | 'remove'};
+  DeleteAccount: undefined;
 };
 
 // Types `useNavigation` in every screen.

@@ -1,11 +1,21 @@
 import type {AxiosAdapter} from 'axios';
 
+import type {Biometrics} from './Biometrics';
 import type {Browser} from './Browser';
+import type {Camera} from './Camera';
 import type {Connectivity} from './Connectivity';
+import type {CrashReporter} from './CrashReporter';
 import type {Dialer} from './Dialer';
+import type {Geolocation} from './Geolocation';
 import type {Haptics} from './Haptics';
 import type {KeyValueStorage} from './KeyValueStorage';
 import type {Localization} from './Localization';
+import type {Notifications} from './Notifications';
+import type {Permissions} from './Permissions';
+import type {PhotoPicker} from './PhotoPicker';
+import type {PushGateway} from './PushGateway';
+import type {ScreenPrivacy} from './ScreenPrivacy';
+import type {TimePicker} from './TimePicker';
 
 /** Everything that the app needs from the device. An entry point builds it. */
 export interface AppServices {
@@ -20,4 +30,14 @@ export interface AppServices {
   dialer: Dialer;
   haptics: Haptics;
   localization: Localization;
+  biometrics: Biometrics;
+  camera: Camera;
+  crashReporter: CrashReporter;
+  geolocation: Geolocation;
+  notifications: Notifications;
+  permissions: Permissions;
+  photoPicker: PhotoPicker;
+  pushGateway: PushGateway;
+  screenPrivacy: ScreenPrivacy;
+  timePicker: TimePicker;
 }

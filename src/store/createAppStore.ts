@@ -11,15 +11,19 @@ import {api} from '../api';
 import type {Dependencies} from '../api/baseQuery';
 import {createHttpClient} from '../api/httpClient';
 import type {AppServices} from '../services/AppServices';
+import {addLiveUpdateListeners} from './liveUpdateListeners';
+import {addLockListeners} from './lockListeners';
 import {createPersistConfig} from './persistence';
 import {type AppDispatch, rootReducer, type RootState} from './rootReducer';
 import {addScheduleListeners} from './scheduleListeners';
 import {addSessionListeners} from './sessionListeners';
+import {addSosListeners} from './sosListeners';
 
 export const createAppStore = (services: AppServices) => {
   const dependencies: Dependencies = {
     services,
     httpClient: createHttpClient(services),
+    flushStorage: () => persistor.flush(),
   };
 
   const listeners = createListenerMiddleware<
@@ -29,6 +33,9 @@ export const createAppStore = (services: AppServices) => {
   >({extra: dependencies});
   addSessionListeners(listeners.startListening);
   addScheduleListeners(listeners.startListening);
+  addSosListeners(listeners.startListening);
+  addLockListeners(listeners.startListening);
+  addLiveUpdateListeners(listeners.startListening);
 
   const store = configureStore({
     reducer: persistReducer(createPersistConfig(services.storage), rootReducer),
@@ -46,5 +53,6 @@ export const createAppStore = (services: AppServices) => {
         .concat(api.middleware),
   });
 
-  return {store, persistor: persistStore(store)};
+  const persistor = persistStore(store);
+  return {store, persistor};
 };

@@ -12,8 +12,10 @@ const STORAGE_FORMAT_VERSION = 1;
 
 /** The queries that stay readable offline. Mutation results are never stored. */
 const PERSISTED_ENDPOINTS = [
+  'getAvailability',
   'getConfig',
   'getProfile',
+  'getReviewPages',
   'getSchedule',
   'listMemberships',
 ];
@@ -50,6 +52,7 @@ export const createPersistConfig = (
   key: 'root',
   version: STORAGE_FORMAT_VERSION,
   storage,
+  whitelist: ['api', 'preferences', 'session', 'sos'],
   transforms: [
     createTransform(selectPersistedQueries, null, {whitelist: ['api']}),
   ],

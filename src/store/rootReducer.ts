@@ -8,10 +8,20 @@ import {
 
 import {api} from '../api';
 import type {Dependencies} from '../api/baseQuery';
+import {lockSlice} from './lockSlice';
 import {preferencesSlice} from './preferencesSlice';
 import {sessionSlice} from './sessionSlice';
+import {sosSheetSlice} from './sosSheetSlice';
+import {sosSlice} from './sosSlice';
 
-export const rootReducer = combineSlices(api, sessionSlice, preferencesSlice);
+export const rootReducer = combineSlices(
+  api,
+  sessionSlice,
+  preferencesSlice,
+  lockSlice,
+  sosSlice,
+  sosSheetSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Dependencies, UnknownAction>;

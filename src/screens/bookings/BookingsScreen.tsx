@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
@@ -22,6 +23,7 @@ import {useScheduleTime} from './useScheduleTime';
 
 export const BookingsScreen = () => {
   const {t} = useTranslation('bookings');
+  const navigation = useNavigation();
   const contentStyle = useContentStyle();
   const scheduleQuery = useGetScheduleQuery();
   const {refetch: refetchMemberships} = useListMembershipsQuery();
@@ -72,7 +74,8 @@ export const BookingsScreen = () => {
               message={t('empty.message')}
               action={{
                 label: t('empty.action'),
-                onPress: () => scheduleQuery.refetch(),
+                onPress: () =>
+                  navigation.navigate('MainTabs', {screen: 'Availability'}),
               }}
             />
           </Card>

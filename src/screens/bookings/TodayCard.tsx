@@ -41,7 +41,11 @@ export const TodayCard = ({bookings, now}: TodayCardProps) => {
     <>
       <HeaderPanel color="surface">
         <View style={styles.identity}>
-          <Avatar name={profile?.displayName ?? ''} size={56} />
+          <Avatar
+            name={profile?.displayName ?? ''}
+            photoUrl={profile?.photoUrl}
+            size={56}
+          />
           <View style={styles.titles}>
             <AppText role="heading" variant="title">
               {t('today.title', {date})}

@@ -1,13 +1,26 @@
+// Hermes has no `crypto.getRandomValues`, which SOS ids and PIN salts need.
+import 'react-native-get-random-values';
+
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 
 import type {AppServices} from '../AppServices';
+import {createWebSocketPushGateway} from '../WebSocketPushGateway';
+import {biometrics} from './biometrics';
 import {browser} from './browser';
+import {camera} from './camera';
 import {connectivity} from './connectivity';
+import {crashReporter} from './crashReporter';
 import {dialer} from './dialer';
+import {geolocation} from './geolocation';
 import {haptics} from './haptics';
 import {keystore} from './keystore';
 import {localization} from './localization';
+import {notifications} from './notifications';
+import {permissions} from './permissions';
+import {photoPicker} from './photoPicker';
+import {screenPrivacy} from './screenPrivacy';
+import {timePicker} from './timePicker';
 
 export const createNativeServices = (
   apiUrl: string | undefined,
@@ -27,5 +40,15 @@ export const createNativeServices = (
     dialer,
     haptics,
     localization,
+    biometrics,
+    camera,
+    crashReporter,
+    geolocation,
+    notifications,
+    permissions,
+    photoPicker,
+    pushGateway: createWebSocketPushGateway(apiUrl),
+    screenPrivacy,
+    timePicker,
   };
 };

@@ -1,0 +1,3 @@
+import type {Biometrics} from '../../../src/services/Biometrics';
+
+export const biometrics: Biometrics = {};

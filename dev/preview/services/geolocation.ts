@@ -1,0 +1,3 @@
+import type {Geolocation} from '../../../src/services/Geolocation';
+
+export const geolocation: Geolocation = {};

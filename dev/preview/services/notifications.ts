@@ -1,0 +1,3 @@
+import type {Notifications} from '../../../src/services/Notifications';
+
+export const notifications: Notifications = {};

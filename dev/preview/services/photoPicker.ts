@@ -1,0 +1,3 @@
+import type {PhotoPicker} from '../../../src/services/PhotoPicker';
+
+export const photoPicker: PhotoPicker = {};

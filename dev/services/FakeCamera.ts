@@ -1,0 +1,3 @@
+import type {Camera} from '../../src/services/Camera';
+
+export class FakeCamera implements Camera {}

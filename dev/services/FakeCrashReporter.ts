@@ -1,0 +1,3 @@
+import type {CrashReporter} from '../../src/services/CrashReporter';
+
+export class FakeCrashReporter implements CrashReporter {}

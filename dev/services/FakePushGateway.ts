@@ -1,0 +1,3 @@
+import type {PushGateway} from '../../src/services/PushGateway';
+
+export class FakePushGateway implements PushGateway {}

@@ -1,0 +1,3 @@
+import type {ScreenPrivacy} from '../../src/services/ScreenPrivacy';
+
+export class FakeScreenPrivacy implements ScreenPrivacy {}

@@ -1,0 +1,3 @@
+import type {TimePicker} from '../../src/services/TimePicker';
+
+export class FakeTimePicker implements TimePicker {}

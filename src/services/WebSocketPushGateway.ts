@@ -1,0 +1,5 @@
+import type {PushGateway} from './PushGateway';
+
+export const createWebSocketPushGateway = (
+  _apiUrl: string,
+): PushGateway => ({});

@@ -1,0 +1,3 @@
+import type {Biometrics} from '../Biometrics';
+
+export const biometrics: Biometrics = {};

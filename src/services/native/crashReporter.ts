@@ -1,0 +1,3 @@
+import type {CrashReporter} from '../CrashReporter';
+
+export const crashReporter: CrashReporter = {};

@@ -1,0 +1,3 @@
+import type {Geolocation} from '../Geolocation';
+
+export const geolocation: Geolocation = {};

@@ -1,0 +1,3 @@
+import type {Notifications} from '../Notifications';
+
+export const notifications: Notifications = {};

@@ -1,0 +1,3 @@
+import type {PhotoPicker} from '../PhotoPicker';
+
+export const photoPicker: PhotoPicker = {};

@@ -1,0 +1,3 @@
+import type {ScreenPrivacy} from '../ScreenPrivacy';
+
+export const screenPrivacy: ScreenPrivacy = {};

@@ -1,0 +1,3 @@
+import type {TimePicker} from '../TimePicker';
+
+export const timePicker: TimePicker = {};

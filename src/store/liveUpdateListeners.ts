@@ -1,0 +1,5 @@
+import type {StartListening} from './rootReducer';
+
+export const addLiveUpdateListeners = (
+  _startListening: StartListening,
+): void => {};

@@ -1,0 +1,3 @@
+import type {StartListening} from './rootReducer';
+
+export const addLockListeners = (_startListening: StartListening): void => {};
