@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {useGetProfileQuery} from '../../api';
@@ -12,7 +13,11 @@ import {ScrollContent} from '../../components/ScrollContent';
 import {Skeleton, SkeletonRow} from '../../components/Skeleton';
 import {type LegalPage, useOpenLegalPage} from '../../hooks/useOpenLegalPage';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
+import {useAppSelector} from '../../store/hooks';
+import {selectApprovedSpas, selectIsApproved} from '../../store/selectors';
+import {AppLockRow} from '../appLock/AppLockRow';
 import {SignOutRow} from '../auth/SignOutRow';
+import {SosLocationRow} from '../sos/SosLocationRow';
 import {ProfileCard} from './ProfileCard';
 
 const LEGAL_LINKS: {page: LegalPage; icon: IconName}[] = [
@@ -22,7 +27,10 @@ const LEGAL_LINKS: {page: LegalPage; icon: IconName}[] = [
 ];
 
 export const ProfileTabScreen = () => {
-  const {t} = useTranslation(['profile', 'common']);
+  const {t} = useTranslation(['profile', 'common', 'navigation']);
+  const navigation = useNavigation();
+  const approvedSpas = useAppSelector(selectApprovedSpas);
+  const isApproved = useAppSelector(selectIsApproved);
   const openLegalPage = useOpenLegalPage();
   const profileQuery = useGetProfileQuery();
   const refreshControl = useRefreshControl(profileQuery.refetch);
@@ -46,7 +54,17 @@ export const ProfileTabScreen = () => {
       <ScrollContent refreshControl={refreshControl}>
         <HeaderPanel color="brand" overlap={64} />
         {renderProfile()}
+        <RowGroup title={t('sections.work')}>
+          <MenuRow
+            icon="spa-outline"
+            title={t('navigation:mySpas')}
+            value={isApproved ? String(approvedSpas.length) : undefined}
+            onPress={() => navigation.navigate('MySpas')}
+          />
+        </RowGroup>
         <RowGroup title={t('sections.privacyAndHelp')}>
+          <AppLockRow />
+          {isApproved && <SosLocationRow />}
           {LEGAL_LINKS.map(({page, icon}) => (
             <MenuRow
               key={page}
@@ -59,6 +77,12 @@ export const ProfileTabScreen = () => {
         </RowGroup>
         <RowGroup title={t('sections.account')}>
           <SignOutRow />
+          <MenuRow
+            icon="delete-outline"
+            title={t('navigation:deleteAccount')}
+            isDestructive
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </RowGroup>
       </ScrollContent>
     </Screen>
