@@ -44,6 +44,14 @@ export default defineConfig({
       timeout: 180_000,
     },
     {
+      name: 'worker',
+      command: '.venv/bin/python -m celery --app config worker --pool solo',
+      cwd: 'server',
+      env: SERVER_ENVIRONMENT,
+      wait: {stdout: /\[queues\]/},
+      timeout: 180_000,
+    },
+    {
       name: 'preview',
       command: `npx vite build dev/preview && npx vite preview dev/preview --port ${PREVIEW_PORT}`,
       env: {PUBLIC_URL: SERVER_URL},

@@ -14,6 +14,7 @@ from core.errors import ApiError
 from dev.console_actions import ACTIONS
 from dev.sample_bookings import get_sample_code
 from dev.sms import read_sent_messages
+from sos.models import SosAlert, SosStatus
 from spas.models import Membership, MembershipStatus
 
 MESSAGE_COUNT = 5
@@ -29,6 +30,7 @@ def show_console(request: HttpRequest) -> HttpResponse:
     )
     context = {
         "error": request.GET.get("error"),
+        "alerts": SosAlert.objects.filter(status=SosStatus.ACTIVE, acknowledged_at=None),
         "join_requests": memberships.filter(status=MembershipStatus.PENDING),
         "members": memberships.filter(status=MembershipStatus.APPROVED),
         "bookings_with_codes": [(booking, _find_check_in_code(booking)) for booking in bookings],

@@ -1,5 +1,6 @@
 """The console's buttons. Each takes a record id and calls the same service as the partner API."""
 
+import random
 from collections.abc import Callable
 from dataclasses import fields
 from datetime import timedelta
@@ -14,9 +15,14 @@ from checkin.qr_payload import encode_qr_payload
 from checkin.services import check_in_by_scan
 from core.errors import ApiError, Reason
 from dev.sample_bookings import create_sample_booking
-from dev.sample_data import SERVICES
+from dev.sample_data import REVIEWS, SERVICES
 from memberships.services import decide_membership
+from reviews.services import create_review
+from sos.models import SosAlert
+from sos.services import acknowledge_alert
 from spas.models import Membership, MembershipStatus
+from therapists.models import PriorityStatus
+from therapists.services import set_priority_status
 
 MAX_SERVICE_DURATION = timedelta(minutes=max(service.duration_min for service in SERVICES))
 
@@ -65,6 +71,30 @@ def expire_qr_codes(membership_id: str) -> None:
     therapist.check_in_tokens.update(expires_at=timezone.now())
 
 
+def post_review(membership_id: str) -> None:
+    membership = Membership.objects.get(id=membership_id)
+    booking = membership.therapist.bookings.filter(
+        spa=membership.spa, status=BookingStatus.COMPLETED, review=None
+    ).first()
+    if booking is None:
+        raise ApiError(Reason.NOT_FOUND, "No completed booking is without a review.")
+    rating, comment = random.choice(REVIEWS)
+    create_review(booking=booking, rating=rating, comment=comment)
+
+
+def toggle_pending_refund(membership_id: str) -> None:
+    therapist = Membership.objects.get(id=membership_id).therapist
+    is_pending = therapist.priority_status == PriorityStatus.REFUND_PENDING
+    set_priority_status(
+        therapist_id=therapist.pk,
+        priority_status=PriorityStatus.NONE if is_pending else PriorityStatus.REFUND_PENDING,
+    )
+
+
+def acknowledge_sos(alert_id: str) -> None:
+    acknowledge_alert(alert=SosAlert.objects.get(id=alert_id))
+
+
 ACTIONS: dict[str, Callable[[str], None]] = {
     "approve_membership": partial(set_membership_status, status=MembershipStatus.APPROVED),
     "reject_membership": partial(set_membership_status, status=MembershipStatus.REJECTED),
@@ -76,4 +106,7 @@ ACTIONS: dict[str, Callable[[str], None]] = {
     "postpone_booking": postpone_booking,
     "scan_qr_code": scan_qr_code,
     "expire_qr_codes": expire_qr_codes,
+    "post_review": post_review,
+    "toggle_pending_refund": toggle_pending_refund,
+    "acknowledge_sos": acknowledge_sos,
 }

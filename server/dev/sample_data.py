@@ -65,3 +65,15 @@ NOTES = [
     "First visit.",
     "",
 ]
+
+DAY_OFF_WEEKDAY = 2
+
+REVIEWS = [
+    (5, "Found the knot in my shoulder within minutes. Best sleep I have had in weeks."),
+    (4, "Very calming, and she checked the pressure often. The room was a little cool."),
+    (5, "Thoughtful from start to finish."),
+    (5, ""),
+    (5, "My legs felt new after the race. Already booked again."),
+    (3, "A good massage, but we started ten minutes late."),
+    (5, "Explained everything, which helped on my first visit."),
+]

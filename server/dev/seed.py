@@ -1,6 +1,7 @@
 """Builds the development data around the current time."""
 
 from datetime import datetime, time, timedelta
+from itertools import cycle
 from zoneinfo import ZoneInfo
 
 from django.conf import settings
@@ -9,6 +10,9 @@ from django.db.models import F
 from django.utils import timezone
 
 from accounts.models import User
+from availability.models import WEEKDAYS
+from availability.ranges import TimeRange
+from availability.services import DayInput, replace_week
 from bookings.models import Booking, BookingStatus, CheckInMethod
 from bookings.times import compute_booking_times
 from dev import sample_data
@@ -16,10 +20,11 @@ from dev.sample_bookings import create_sample_booking
 from memberships.services import decide_membership, request_membership
 from partners.models import ApiKey
 from partners.services import hash_api_key
+from reviews.services import create_review
 from spas.models import Membership, MembershipStatus, Spa
 from spas.services import create_spa
 from therapists.models import Therapist
-from therapists.services import create_therapist
+from therapists.services import create_therapist, update_profile
 
 # At these local hours, a working day has both served and upcoming bookings.
 MIDDAY_HOURS = range(11, 18)
@@ -52,6 +57,8 @@ def seed_database(*, preferred_timezone: str) -> None:
     _seed_today(membership)
     _seed_other_days(membership)
     _backfill_check_ins(approved_therapist)
+    _seed_profile(approved_therapist)
+    _seed_reviews(approved_therapist)
 
 
 def select_midday_timezone(preferred_timezone: str) -> str:
@@ -121,11 +128,11 @@ def _seed_today(membership: Membership) -> None:
 def _seed_other_days(membership: Membership) -> None:
     zone = membership.spa.zone_info
     today = timezone.localdate(timezone=zone)
-    # Every seventh day is a day off.
-    days = [today + timedelta(offset) for offset in range(-7, 15) if offset and offset % 7 != 3]
+    days = [today + timedelta(offset) for offset in range(-35, 15) if offset]
     start_instants = [
         datetime.combine(day, start_time, zone)
         for day in days
+        if day.weekday() != sample_data.DAY_OFF_WEEKDAY
         for start_time in DAILY_START_TIMES[: 2 + day.toordinal() % 3]
     ]
     first_index = membership.therapist.bookings.count()
@@ -151,3 +158,25 @@ def _backfill_check_ins(therapist: Therapist) -> None:
     therapist.bookings.filter(status=BookingStatus.COMPLETED).update(
         checked_in_at=F("start_at") - timedelta(minutes=6), check_in_method=CheckInMethod.QR
     )
+
+
+def _seed_profile(therapist: Therapist) -> None:
+    update_profile(
+        therapist_id=therapist.pk,
+        bio="Deep tissue and sports recovery, with a quiet, unhurried approach.",
+        experience_years=8,
+        specialties=["Deep tissue", "Hot stone", "Prenatal"],
+    )
+    ranges = [TimeRange(start="09:00", end="13:00"), TimeRange(start="14:00", end="18:00")]
+    days = [
+        DayInput(weekday=weekday, day_off=weekday == sample_data.DAY_OFF_WEEKDAY, ranges=ranges)
+        for weekday in WEEKDAYS
+    ]
+    replace_week(therapist_id=therapist.pk, days=days)
+
+
+def _seed_reviews(therapist: Therapist) -> None:
+    bookings = therapist.bookings.filter(status=BookingStatus.COMPLETED).order_by("-start_at")
+    for booking, (rating, comment) in zip(bookings[1::2], cycle(sample_data.REVIEWS)):
+        review = create_review(booking=booking, rating=rating, comment=comment)
+        therapist.reviews.filter(id=review.id).update(created_at=booking.end_at)

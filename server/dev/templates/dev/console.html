@@ -14,6 +14,14 @@
 <p class="secondary">Act as a spa manager or as a client.</p>
 {% if error %}<p class="error" role="alert">{{ error }} <a href="/dev">Dismiss</a></p>{% endif %}
 
+{% for alert in alerts %}
+<form method="post" action="/dev/actions">
+  {% csrf_token %}<input type="hidden" name="id" value="{{ alert.id }}">
+  <p><strong>SOS from {{ alert.therapist }}</strong> at {{ alert.spa }}</p>
+  <button name="action" value="acknowledge_sos" class="destructive">Acknowledge</button>
+</form>
+{% endfor %}
+
 <h2>Join requests</h2>
 {% for membership in join_requests %}
 <form method="post" action="/dev/actions">
@@ -32,6 +40,8 @@
   {% csrf_token %}<input type="hidden" name="id" value="{{ membership.id }}">
   <p><strong>{{ membership.therapist }}</strong> at {{ membership.spa }}</p>
   <button name="action" value="assign_booking">Assign a booking</button>
+  <button name="action" value="post_review" class="tonal">Post a review</button>
+  <button name="action" value="toggle_pending_refund" class="tonal">{% if membership.therapist.priority_status == "refund_pending" %}Settle{% else %}Start{% endif %} a refund</button>
   <button name="action" value="expire_qr_codes" class="tonal">Expire QR</button>
   <button name="action" value="remove_membership" class="tonal">Remove</button>
 </form>

@@ -16,6 +16,12 @@
 <h2>A booking is missing or wrong</h2>
 <p>Pull down on Bookings to refresh. If it is still wrong, call the spa, because only the spa can change a booking.</p>
 
+<h2>I forgot my PIN</h2>
+<p>Tap Forgot PIN on the lock screen, then sign in again with a text code.</p>
+
+<h2>I want to delete my account</h2>
+<p>Open Profile and tap Delete account, or <a href="{% url 'delete_account' %}">delete it on the web</a>. If a payment or refund is in progress, write to us and we'll tell you when it will clear.</p>
+
 <h2>I have a new phone</h2>
 <p>Sign in with the same number. Your old phone is signed out automatically.</p>
 {% endblock %}

@@ -24,6 +24,12 @@
 </ul>
 <p>We may suspend an account that breaks these terms.</p>
 
+<h2>SOS</h2>
+<p>An SOS alerts your spa's managers. It does not contact the police or an ambulance, it needs a connection, and we cannot promise that a manager responds. In an emergency, call your local emergency number too.</p>
+
+<h2>Leaving</h2>
+<p>You can delete your account at any time, once your active bookings and any pending payment or refund are settled.</p>
+
 <h2>Service limits</h2>
 <p>Check-in and changes need a connection. Without one, the app shows its last saved copy, which may be out of date. We work to keep Vetiver running, but cannot promise that it is never interrupted.</p>
 
