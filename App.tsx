@@ -5,6 +5,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {SplashScreenHider} from './src/components/SplashScreenHider';
 import {ToastHost} from './src/components/ToastHost';
 import {AppThemeProvider} from './src/context/AppThemeProvider';
 import {LocaleProvider} from './src/context/LocaleProvider';
@@ -31,6 +32,7 @@ export const App = ({services}: AppProps) => (
                   <NavigationRoot />
                 </ErrorBoundary>
                 <ToastHost />
+                <SplashScreenHider />
               </AppThemeProvider>
             </LocaleProvider>
           </StoreProvider>

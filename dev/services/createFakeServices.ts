@@ -15,6 +15,7 @@ import {FakePermissions} from './FakePermissions';
 import {FakePhotoPicker} from './FakePhotoPicker';
 import {FakePushGateway} from './FakePushGateway';
 import {FakeScreenPrivacy} from './FakeScreenPrivacy';
+import {FakeSplashScreen} from './FakeSplashScreen';
 import {FakeStorage} from './FakeStorage';
 import {FakeTimePicker} from './FakeTimePicker';
 
@@ -39,4 +40,5 @@ export const createFakeServices = (httpAdapter: AxiosAdapter) =>
     pushGateway: new FakePushGateway(),
     screenPrivacy: new FakeScreenPrivacy(),
     timePicker: new FakeTimePicker(),
+    splashScreen: new FakeSplashScreen(),
   }) satisfies AppServices;

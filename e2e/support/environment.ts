@@ -9,6 +9,7 @@ databaseUrl.pathname += '_e2e';
 export const SERVER_ENVIRONMENT = {
   DATABASE_URL: databaseUrl.href,
   DJANGO_SETTINGS_MODULE: 'dev.settings',
+  EMAIL_URL: 'dummymail://',
   LOG_LEVEL: 'ERROR',
   PUBLIC_URL: SERVER_URL,
 };

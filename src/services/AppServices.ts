@@ -15,6 +15,7 @@ import type {Permissions} from './Permissions';
 import type {PhotoPicker} from './PhotoPicker';
 import type {PushGateway} from './PushGateway';
 import type {ScreenPrivacy} from './ScreenPrivacy';
+import type {SplashScreen} from './SplashScreen';
 import type {TimePicker} from './TimePicker';
 
 /** Everything that the app needs from the device. An entry point builds it. */
@@ -40,4 +41,5 @@ export interface AppServices {
   pushGateway: PushGateway;
   screenPrivacy: ScreenPrivacy;
   timePicker: TimePicker;
+  splashScreen: SplashScreen;
 }

@@ -20,6 +20,7 @@ import {notifications} from './notifications';
 import {permissions} from './permissions';
 import {photoPicker} from './photoPicker';
 import {screenPrivacy} from './screenPrivacy';
+import {splashScreen} from './splashScreen';
 import {timePicker} from './timePicker';
 
 export const createNativeServices = (
@@ -50,5 +51,6 @@ export const createNativeServices = (
     pushGateway: createWebSocketPushGateway(apiUrl),
     screenPrivacy,
     timePicker,
+    splashScreen,
   };
 };
