@@ -8,6 +8,7 @@ export const showSystemBanner = (
   title: string,
   text: string,
   onPress?: () => void,
+  durationMs = BANNER_DURATION_MS,
 ): void => {
   hideSystemBanner();
   const heading = document.createElement('strong');
@@ -20,5 +21,5 @@ export const showSystemBanner = (
     onPress?.();
   });
   document.body.append(banner);
-  setTimeout(() => banner.remove(), BANNER_DURATION_MS);
+  setTimeout(() => banner.remove(), durationMs);
 };

@@ -18,3 +18,5 @@ export const showResultToast = (
   result.error
     ? showErrorToast(result.error)
     : showToast('success', successMessage);
+
+export const hideToast = (): void => Toast.hide();

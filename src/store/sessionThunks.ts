@@ -43,7 +43,7 @@ export const signOut =
       Authorization: await readAuthorizationHeader(services.keystore),
     };
     await dispatch(clearSession());
-    await Promise.allSettled([
+    Promise.allSettled([
       httpClient.post('/auth/sign-out', undefined, {headers}),
     ]);
   };

@@ -8,6 +8,7 @@ export const fontFamilies = {
 };
 
 export const typography = {
+  figure: {fontFamily: fontFamilies.bold, fontSize: 44, lineHeight: 52},
   display: {fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 36},
   title: {fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 28},
   heading: {fontFamily: fontFamilies.bold, fontSize: 18, lineHeight: 24},

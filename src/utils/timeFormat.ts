@@ -6,6 +6,8 @@ import {getDateTimeFormat, getNumberFormat} from './intl';
 const DATE_STYLES = {
   /** Jan 8 */
   short: {day: 'numeric', month: 'short'},
+  /** Jan 8, 2026 */
+  shortWithYear: {day: 'numeric', month: 'short', year: 'numeric'},
   /** Fri, Jan 8 */
   medium: {weekday: 'short', day: 'numeric', month: 'short'},
   /** Friday, January 8 */
