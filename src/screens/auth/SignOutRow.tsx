@@ -3,13 +3,27 @@ import {useTranslation} from 'react-i18next';
 
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {MenuRow} from '../../components/MenuRow';
-import {useAppDispatch} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {signOut} from '../../store/sessionThunks';
+import {selectHasUnsentAlert} from '../../store/sosSlice';
 
 export const SignOutRow = () => {
-  const {t} = useTranslation('auth');
+  const {t} = useTranslation(['auth', 'sos']);
   const dispatch = useAppDispatch();
+  const hasUnsentAlert = useAppSelector(selectHasUnsentAlert);
   const [isConfirming, setIsConfirming] = useState(false);
+
+  const dialogText = hasUnsentAlert
+    ? {
+        title: t('sos:signOutWarning.title'),
+        message: t('sos:signOutWarning.message'),
+        confirmLabel: t('sos:signOutWarning.confirm'),
+      }
+    : {
+        title: t('signOut.title'),
+        message: t('signOut.message'),
+        confirmLabel: t('signOut.action'),
+      };
 
   return (
     <>
@@ -19,10 +33,9 @@ export const SignOutRow = () => {
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
+        {...dialogText}
         isOpen={isConfirming}
-        title={t('signOut.title')}
-        message={t('signOut.message')}
-        confirmLabel={t('signOut.action')}
+        isDestructive={hasUnsentAlert}
         onConfirm={() => dispatch(signOut())}
         onCancel={() => setIsConfirming(false)}
       />
