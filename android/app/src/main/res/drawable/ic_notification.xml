@@ -1,0 +1,20 @@
+<!-- notifee looks this drawable up by name. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="68"
+    android:viewportHeight="68">
+    <group android:translateX="2" android:translateY="2">
+        <path
+            android:fillColor="#FFFFFF"
+            android:pathData="M32 2C40 20 40 42 32 62 24 42 24 20 32 2Z" />
+        <path
+            android:fillAlpha="0.72"
+            android:fillColor="#FFFFFF"
+            android:pathData="M3 22C19 28 28 42 28 62 13 55 5 41 3 22Z" />
+        <path
+            android:fillAlpha="0.72"
+            android:fillColor="#FFFFFF"
+            android:pathData="M61 22C45 28 36 42 36 62 51 55 59 41 61 22Z" />
+    </group>
+</vector>
