@@ -7,11 +7,10 @@ from core.errors import ApiError, Reason
 
 MAX_PHOTO_MB = 10
 MULTIPART_OVERHEAD_BYTES = 1024
-MAX_BODY_BYTES = MAX_PHOTO_MB * 1024 * 1024 + MULTIPART_OVERHEAD_BYTES
 
 
 class PhotoParser(MultiPartParser):
-    """Refuses an oversized upload before reading it."""
+    """Refuses an oversized upload, before reading it where `Content-Length` shows the excess."""
 
     def parse(
         self,
@@ -20,6 +19,14 @@ class PhotoParser(MultiPartParser):
         parser_context: Mapping[str, Any] | None = None,
     ) -> DataAndFiles:
         assert parser_context is not None
-        if int(parser_context["request"].headers["Content-Length"]) > MAX_BODY_BYTES:
-            raise ApiError(Reason.PAYLOAD_TOO_LARGE, f"`photo` exceeds {MAX_PHOTO_MB} MB.")
-        return super().parse(stream, media_type, parser_context)
+        content_length = int(parser_context["request"].headers["Content-Length"])
+        _check_photo_size(content_length - MULTIPART_OVERHEAD_BYTES)
+        parsed_body = super().parse(stream, media_type, parser_context)
+        for file in parsed_body.files.values():
+            _check_photo_size(len(file))
+        return parsed_body
+
+
+def _check_photo_size(byte_count: int) -> None:
+    if byte_count > MAX_PHOTO_MB * 1024 * 1024:
+        raise ApiError(Reason.PAYLOAD_TOO_LARGE, f"`photo` exceeds {MAX_PHOTO_MB} MB.")

@@ -1,7 +1,7 @@
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from core.errors import ApiError, Reason
 
@@ -39,4 +39,17 @@ def _decode_square(file: IO[bytes]) -> Image.Image:
         # Lets the JPEG decoder skip the resolution that the result does not need.
         image.draft("RGB", (MAX_SIDE_PX, MAX_SIDE_PX))
         side_px = min(*image.size, MAX_SIDE_PX)
-        return ImageOps.fit(ImageOps.exif_transpose(image).convert("RGBA"), (side_px, side_px))
+        square = ImageOps.fit(_convert_to_rgba(image), (side_px, side_px))
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+
+    # `exif_transpose` re-encodes every other tag and fails on a damaged one, so it is given none.
+    square.info.clear()
+    square.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(square)
+
+
+def _convert_to_rgba(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # `convert` clips 16-bit grayscale values instead of scaling them.
+        image = image.point(lambda value: value / 256)
+    return image.convert("RGBA")
