@@ -1,6 +1,7 @@
 from typing import Any
 
 from rest_framework import serializers
+from rest_framework.fields import empty
 
 from availability.models import WEEKDAYS
 from availability.services import DayInput
@@ -16,8 +17,9 @@ class ClockTimeField(serializers.RegexField):
         error_messages = {"invalid": "Expected a time as HH:mm, such as 09:00."}
         super().__init__(r"^[0-9]{1,2}:[0-5][0-9]$", error_messages=error_messages, **kwargs)
 
-    def to_internal_value(self, data: Any) -> str:
-        return super().to_internal_value(data).zfill(len("HH:mm"))
+    def run_validation(self, data: Any = empty) -> str:
+        # Padding follows the pattern check, which a padded `:30` would pass.
+        return str(super().run_validation(data)).zfill(len("HH:mm"))
 
 
 class TimeRangeSerializer(serializers.Serializer):
