@@ -68,5 +68,8 @@ def post_webhook(*, url: str, secret: str, message_id: str, body: str) -> None:
 
 
 def _is_public_address(address: ipaddress.IPv4Address | ipaddress.IPv6Address) -> bool:
-    # The reserved IPv6 ranges include those that embed an IPv4 address.
+    # `is_global` is true for site-local addresses and, in older Python releases, for 6to4 ones.
+    if isinstance(address, ipaddress.IPv6Address) and (address.is_site_local or address.sixtofour):
+        return False
+    # The reserved IPv6 ranges include the IPv4-mapped and NAT64 ones.
     return address.is_global and not address.is_multicast and not address.is_reserved
