@@ -25,18 +25,29 @@ class EventsConsumer(AsyncJsonWebsocketConsumer):
         # The base class leaves these groups on disconnection.
         self.groups: list[str] = []
         self.close_task: asyncio.Task[None] | None = None
+        self.is_closing = False
+
+    async def __call__(self, *args: Any, **kwargs: Any) -> None:
+        try:
+            await super().__call__(*args, **kwargs)
+        finally:
+            # `disconnect` is not called when a channel layer failure ends the consumer.
+            self.cancel_scheduled_close()
 
     async def connect(self) -> None:
         await self.accept()
         self.schedule_close(AUTHENTICATION_TIMEOUT)
 
-    async def disconnect(self, code: int) -> None:
-        self.cancel_scheduled_close()
+    async def close(self, code: int | bool | None = None, reason: str | None = None) -> None:
+        # No frame may follow the close frame, although messages arrive until the app answers it.
+        if not self.is_closing:
+            self.is_closing = True
+            await super().close(code, reason)
 
     async def receive(
         self, text_data: str | None = None, bytes_data: bytes | None = None, **kwargs: Any
     ) -> None:
-        if self.groups:
+        if self.groups or self.is_closing:
             return
         session = await _authenticate_frame(text_data or "")
         if session is None or not await self.subscribe_session(session):
@@ -53,7 +64,8 @@ class EventsConsumer(AsyncJsonWebsocketConsumer):
         return await database_sync_to_async(AuthSession.objects.filter(id=session.id).exists)()
 
     async def forward_event(self, message: dict[str, Any]) -> None:
-        await self.send_json(LiveEventSerializer(message["event"]).data)
+        if not self.is_closing:
+            await self.send_json(LiveEventSerializer(message["event"]).data)
 
     async def end_session(self, message: dict[str, Any]) -> None:
         await self.close(CLOSE_CODE_UNAUTHORIZED)
