@@ -28,16 +28,23 @@ def create_delivery(
         therapist_id=therapist_id,
         source_id=source_id,
     )
-    # If Redis is down, `robust` logs the error and `enqueue_due_deliveries` finds the row later.
-    transaction.on_commit(lambda: enqueue_delivery(delivery), robust=True)
+    _enqueue_after_commit(delivery)
     return delivery
 
 
 def discard_pending_deliveries(*, source_id: UUID) -> None:
     """Delete the unsent messages of `source_id`, except those that a worker is sending."""
-    deliveries = Delivery.objects.filter(source_id=source_id, status=DeliveryStatus.PENDING)
-    for delivery in deliveries.select_for_update(skip_locked=True):
+    for delivery in _lock_pending_deliveries(source_id):
         delivery.delete()
+
+
+def restart_pending_deliveries(*, source_id: UUID) -> None:
+    """Queue the unsent messages of `source_id` now, and reset their backoff."""
+    for delivery in _lock_pending_deliveries(source_id):
+        delivery.attempt_count = 0
+        delivery.next_attempt_at = timezone.now()
+        delivery.save(update_fields=["attempt_count", "next_attempt_at"])
+        _enqueue_after_commit(delivery)
 
 
 def redirect_unsent_webhooks(*, previous_secret: str, url: str, secret: str) -> None:
@@ -51,3 +58,14 @@ def retry_delivery(*, delivery: Delivery) -> None:
     Delivery.objects.filter(id=delivery.id, status=DeliveryStatus.FAILED).update(
         status=DeliveryStatus.PENDING, attempt_count=0, next_attempt_at=timezone.now()
     )
+
+
+def _enqueue_after_commit(delivery: Delivery) -> None:
+    # If Redis is down, `robust` logs the error and `enqueue_due_deliveries` finds the row later.
+    transaction.on_commit(lambda: enqueue_delivery(delivery), robust=True)
+
+
+def _lock_pending_deliveries(source_id: UUID) -> list[Delivery]:
+    """Skip the rows that a worker holds: it locks their source next, so waiting would deadlock."""
+    deliveries = Delivery.objects.filter(source_id=source_id, status=DeliveryStatus.PENDING)
+    return list(deliveries.select_for_update(skip_locked=True))

@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from core.errors import ApiError, Reason
 from notifications.events import EventType, publish_event
-from notifications.services import discard_pending_deliveries
+from notifications.services import discard_pending_deliveries, restart_pending_deliveries
 from sos.messages import queue_closed_messages, queue_raised_messages
 from sos.models import SosAlert, SosStatus
 from sos.selectors import find_active_alert, get_current_room
@@ -71,6 +71,8 @@ def close_alert(*, alert: SosAlert, status: str) -> None:
     alert.status = status
     alert.closed_at = timezone.now()
     alert.save(update_fields=["status", "closed_at"])
+    # A call for help that arrived after the closing message would read as a new emergency.
+    restart_pending_deliveries(source_id=alert.id)
     queue_closed_messages(alert)
     _publish_update(alert)
 
