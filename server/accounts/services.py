@@ -1,6 +1,7 @@
 import logging
 import secrets
 from datetime import timedelta
+from uuid import UUID
 
 from django.contrib.auth.hashers import make_password
 from django.db import transaction
@@ -85,6 +86,11 @@ def delete_session(*, session: AuthSession) -> None:
 def delete_user_session(*, user: User) -> None:
     if session := AuthSession.objects.filter(user=user).first():
         delete_session(session=session)
+
+
+def lock_user(*, user_id: UUID) -> User:
+    """Lock the user's row until the enclosing transaction ends. Take it before a therapist lock."""
+    return User.objects.select_for_update(no_key=True).get(id=user_id)
 
 
 def erase_user(*, user: User) -> None:

@@ -3,7 +3,7 @@
 from django.db import transaction
 
 from accounts.models import User
-from accounts.services import erase_user
+from accounts.services import erase_user, lock_user
 from core.errors import ApiError, Reason
 from memberships.services import end_membership
 from notifications.models import Delivery
@@ -16,6 +16,8 @@ from therapists.services import erase_profile, lock_therapist
 @transaction.atomic
 def delete_account(*, user: User) -> None:
     """Erase the account of `user`, who may not have a profile yet, or raise `deletion_blocked`."""
+    # The lock excludes a concurrent sign-up, whose profile would escape the erasure.
+    lock_user(user_id=user.id)
     if Therapist.objects.filter(user=user).exists():
         _delete_therapist(lock_therapist(therapist_id=user.id))
     erase_user(user=user)

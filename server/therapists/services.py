@@ -8,15 +8,19 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import User
+from accounts.services import lock_user
 from core.errors import ApiError, Reason
 from notifications.events import EventType, publish_event
 from therapists.models import PriorityStatus, Therapist, get_photo_path
 
 
+@transaction.atomic
 def create_therapist(*, user: User, display_name: str, terms_version: str) -> Therapist:
     """Create the profile of a user who has confirmed their age and accepted `terms_version`."""
     if terms_version != settings.TERMS_VERSION:
         raise ApiError(Reason.TERMS_OUTDATED, f"`termsVersion` must be {settings.TERMS_VERSION}.")
+    if not lock_user(user_id=user.id).is_active:
+        raise ApiError(Reason.NOT_AUTHENTICATED, f"User {user.id} is not active.")
 
     therapist, is_created = Therapist.objects.get_or_create(
         user=user,
@@ -76,7 +80,7 @@ def replace_photo(*, therapist_id: UUID, jpeg: bytes | None) -> Therapist:
         therapist.photo_id = uuid4()
         default_storage.save(get_photo_path(therapist.photo_id), ContentFile(jpeg))
     therapist.save(update_fields=["photo_id"])
-    # Before the commit, so that a storage failure cannot leave a file that no row refers to.
+    # Before the commit, so that the row still refers to a file that the storage fails to delete.
     if previous_photo_id:
         default_storage.delete(get_photo_path(previous_photo_id))
     return therapist
