@@ -1,10 +1,14 @@
 from datetime import UTC, datetime
+from unittest.mock import patch
 
 import pytest
+from channels.layers import InMemoryChannelLayer
 from rest_framework.test import APIClient
 
 from accounts.tests.clients import create_user_client
+from dev.sms import FakeSmsGateway
 from partners.tests.clients import create_partner_client
+from sos.tests.requests import raise_alert
 from spas.tests.factories import MembershipFactory, SpaFactory
 from therapists.tests.factories import TherapistFactory
 
@@ -56,3 +60,21 @@ def spa_client(spa):
 @pytest.fixture
 def platform_client(db, clock):
     return create_partner_client(spa=None)
+
+
+@pytest.fixture
+def alert_id(therapist_client, membership):
+    """The id of an active SOS alert of `therapist` at `spa`, without a location."""
+    return raise_alert(therapist_client, membership.spa).json()["id"]
+
+
+@pytest.fixture
+def send_sms_mock():
+    with patch.object(FakeSmsGateway, "send_message") as mock:
+        yield mock
+
+
+@pytest.fixture
+def group_send_mock():
+    with patch.object(InMemoryChannelLayer, "group_send") as mock:
+        yield mock

@@ -1,6 +1,8 @@
+import time
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
+import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
@@ -36,3 +38,18 @@ def run_concurrently(operations):
 
     with ThreadPoolExecutor(len(operations)) as executor:
         return list(executor.map(run_operation, operations))
+
+
+def wait_until_lock_is_awaited(timeout_sec=10):
+    """Return once another connection waits for a lock that this connection holds."""
+    deadline = time.monotonic() + timeout_sec
+    with connection.cursor() as cursor:
+        while time.monotonic() < deadline:
+            cursor.execute(
+                "SELECT 1 FROM pg_locks"
+                " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+            )
+            if cursor.fetchone():
+                return
+            time.sleep(0.01)
+    pytest.fail(f"No connection waited for a lock within {timeout_sec} s.")

@@ -3,7 +3,14 @@ from datetime import timedelta
 import pytest
 
 from bookings.tests.factories import create_booking
-from core.tests.helpers import get_refusal, get_result_values, reload_record, run_concurrently
+from core.tests.helpers import (
+    count_queries,
+    get_refusal,
+    get_result_values,
+    reload_record,
+    run_concurrently,
+)
+from notifications.tasks import enqueue_due_deliveries
 from spas.tests.factories import MembershipFactory, SpaFactory
 
 
@@ -95,3 +102,21 @@ def test_booking_at_another_spa_does_not_block_leaving(therapist_client, therapi
 
 def test_membership_of_another_therapist_is_not_found(therapist_client):
     assert end_membership(therapist_client, MembershipFactory()).status_code == 404
+
+
+def test_manager_gets_one_email_for_a_repeated_request(therapist_client, spa, mailoutbox):
+    request_membership(therapist_client, spa)
+    request_membership(therapist_client, spa)
+
+    enqueue_due_deliveries()
+
+    assert [(email.to, email.subject) for email in mailoutbox] == [
+        ([spa.managers.get().email], "Asha Nair asks to join Lotus House Spa")
+    ]
+
+
+def test_query_count_is_independent_of_the_row_count(therapist_client, therapist):
+    expected_count = count_queries(lambda: therapist_client.get("/memberships"))
+    MembershipFactory.create_batch(5, therapist=therapist)
+
+    assert count_queries(lambda: therapist_client.get("/memberships")) == expected_count

@@ -13,3 +13,12 @@ def put_booking(client, membership, external_id="booking-1", **overrides):
         "checkInCode": "123456",
     }
     return client.put(f"/partner/bookings/{external_id}", body | overrides)
+
+
+def post_review(client, booking_id, **overrides):
+    body = {"bookingId": str(booking_id), "rating": 5, "comment": "Wonderful."}
+    return client.post("/partner/reviews", body | overrides)
+
+
+def set_priority_status(client, therapist, priority_status):
+    return client.patch(f"/partner/therapists/{therapist.pk}", {"priorityStatus": priority_status})

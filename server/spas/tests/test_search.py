@@ -1,7 +1,7 @@
 import pytest
 
 from core.pagination import DEFAULT_PAGE_SIZE
-from core.tests.helpers import get_refusal, get_result_values
+from core.tests.helpers import count_queries, get_refusal, get_result_values
 from spas.tests.factories import SpaFactory
 
 
@@ -49,3 +49,10 @@ def test_cursor_selects_the_next_page(therapist_client):
 @pytest.mark.parametrize("query", [{"q": "a" * 121}, {"q": "a\x00"}, {"cursor": "x"}])
 def test_invalid_query_is_refused(therapist_client, query):
     assert get_refusal(therapist_client.get("/spas", query)) == (400, "invalid_input")
+
+
+def test_query_count_is_independent_of_the_row_count(therapist_client):
+    expected_count = count_queries(lambda: therapist_client.get("/spas"))
+    SpaFactory.create_batch(5)
+
+    assert count_queries(lambda: therapist_client.get("/spas")) == expected_count

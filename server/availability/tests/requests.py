@@ -1,0 +1,15 @@
+def parse_ranges(*range_texts):
+    return [dict(zip(("start", "end"), text.split("-"), strict=True)) for text in range_texts]
+
+
+def build_week(*day_texts):
+    """Return seven days from texts such as `09:00-12:00 13:00-17:00`. Omitted days are off."""
+    padded_texts = [*day_texts, *[""] * (7 - len(day_texts))]
+    return [
+        {"weekday": weekday, "dayOff": not text, "ranges": parse_ranges(*text.split())}
+        for weekday, text in enumerate(padded_texts)
+    ]
+
+
+def put_week(client, days):
+    return client.put("/availability", {"days": days})
