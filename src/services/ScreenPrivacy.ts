@@ -1,1 +1,4 @@
-export interface ScreenPrivacy {}
+export interface ScreenPrivacy {
+  /** Android takes its app switcher snapshot before the app can cover itself. No effect on iOS. */
+  setContentHiddenInRecents(isHidden: boolean): void;
+}

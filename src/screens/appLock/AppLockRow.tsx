@@ -1,1 +1,20 @@
-export const AppLockRow = () => null;
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {MenuRow} from '../../components/MenuRow';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsLockEnabled} from '../../store/lockSlice';
+
+export const AppLockRow = () => {
+  const {t} = useTranslation(['appLock', 'common']);
+  const navigation = useNavigation();
+  const isLockEnabled = useAppSelector(selectIsLockEnabled);
+  return (
+    <MenuRow
+      icon="lock-outline"
+      title={t('title')}
+      value={t(isLockEnabled ? 'common:on' : 'common:off')}
+      onPress={() => navigation.navigate('AppLock')}
+    />
+  );
+};

@@ -1,3 +1,8 @@
 import type {ScreenPrivacy} from '../ScreenPrivacy';
+import NativeScreenPrivacy from './specs/NativeScreenPrivacy';
 
-export const screenPrivacy: ScreenPrivacy = {};
+export const screenPrivacy: ScreenPrivacy = {
+  setContentHiddenInRecents(isHidden) {
+    NativeScreenPrivacy?.setContentHiddenInRecents(isHidden);
+  },
+};

@@ -1,0 +1,72 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Logo} from '../../components/Logo';
+import {Screen} from '../../components/Screen';
+import {hideToast} from '../../components/toasts';
+import {useBackButton} from '../../hooks/useBackButton';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {
+  appUnlocked,
+  selectIsBiometricsEnabled,
+  selectLockStatus,
+} from '../../store/lockSlice';
+import {sizes, spacing} from '../../theme';
+import {SosBanner} from '../sos/SosBanner';
+import {SosButton} from '../sos/SosButton';
+import {BiometricUnlockKey} from './BiometricUnlockKey';
+import {CurrentPinEntry} from './CurrentPinEntry';
+import {ForgotPinButton} from './ForgotPinButton';
+import {LockLoadError} from './LockLoadError';
+import {PinLayout} from './PinLayout';
+import {usePinMetrics} from './usePinMetrics';
+
+export const LockScreen = () => {
+  const {t} = useTranslation('appLock');
+  const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
+  const {iconSize} = usePinMetrics();
+  const hasLoadFailed = useAppSelector(selectLockStatus) === 'loadFailed';
+  const isBiometricsEnabled = useAppSelector(selectIsBiometricsEnabled);
+
+  // Back must not reach the hidden screens.
+  useBackButton(() => BackHandler.exitApp());
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    hideToast();
+  }, []);
+
+  return (
+    <Screen color="brand">
+      <View style={[styles.bar, {marginTop: insets.top}]}>
+        <SosButton />
+      </View>
+      <SosBanner />
+      <PinLayout icon={<Logo size={iconSize} />}>
+        {hasLoadFailed ? (
+          <LockLoadError />
+        ) : (
+          <CurrentPinEntry
+            title={t('pin.title')}
+            extraKey={isBiometricsEnabled && <BiometricUnlockKey />}
+            onVerified={() => dispatch(appUnlocked())}
+          />
+        )}
+        <ForgotPinButton />
+      </PinLayout>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: sizes.topBar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.sm,
+  },
+});
