@@ -7,22 +7,33 @@ import {useServerSync} from '../hooks/useServerSync';
 import {LockGate} from '../screens/appLock/LockGate';
 import {SosSheet} from '../screens/sos/SosSheet';
 import {createNavigationTheme} from '../theme/libraryThemes';
+import {useLiveUpdates} from '../hooks/useLiveUpdates';
+import {ErrorBoundary} from '../screens/recovery/ErrorBoundary';
+import {linking, PendingLinkOpener, usePendingLink} from './linking';
+import {NotificationPermissionPrompt} from './NotificationPermissionPrompt';
 import {RootNavigator} from './RootNavigator';
 
 export const NavigationRoot = () => {
   const theme = useAppTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const pendingLink = usePendingLink();
   useServerSync();
+  useLiveUpdates();
 
   return (
     <NavigationContainer
       theme={navigationTheme}
+      linking={linking}
       documentTitle={{enabled: false}}>
       <LockGate>
+<ErrorBoundary isSosAvailable>
         {/* Sheets and dialogs render here, where they can navigate and the lock hides them. */}
         <Portal.Host>
           <RootNavigator />
         </Portal.Host>
+<PendingLinkOpener {...pendingLink} />
+<NotificationPermissionPrompt />
+</ErrorBoundary>
       </LockGate>
       <SosSheet />
     </NavigationContainer>

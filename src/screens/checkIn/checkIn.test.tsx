@@ -17,6 +17,7 @@ import {
   settleApp,
   shiftClock,
 } from '../../../dev/testing/app';
+import {emitMessages} from '../../../dev/testing/liveUpdates';
 
 const CODE = '123456';
 
@@ -109,7 +110,16 @@ describe('the QR code', () => {
     await openSheet();
     Object.assign(booking, {status: 'checked_in', checkInMethod: 'qr'});
 
-    await advanceTime(5000);
+    await emitMessages(services, {type: 'booking_checked_in', id: booking.id});
+
+    expect(screen.getByText('Maya Reyes is checked in')).toBeOnTheScreen();
+  });
+
+  test('shows a scan by polling when its event is lost', async () => {
+    await openSheet();
+    Object.assign(booking, {status: 'checked_in', checkInMethod: 'qr'});
+
+    await advanceTime(10_000);
     await settleApp();
 
     expect(screen.getByText('Maya Reyes is checked in')).toBeOnTheScreen();

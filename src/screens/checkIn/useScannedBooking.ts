@@ -2,7 +2,8 @@ import {useState} from 'react';
 
 import {type Booking, useGetScheduleQuery} from '../../api';
 
-const POLLING_INTERVAL_MS = 5000;
+// A live event reports a scan at once. Polling covers a socket that is down.
+const POLLING_INTERVAL_MS = 10_000;
 
 /** The first booking that a client checks in by QR code while this hook is mounted. */
 export const useScannedBooking = (): Booking | undefined => {
