@@ -36,6 +36,7 @@ export class InMemoryApi {
   readonly refusals = new Map<string, Refusal>();
   readonly records: ApiRecords;
   private readonly requests: ReceivedRequest[] = [];
+  private readonly listeners = new Set<(request: ReceivedRequest) => void>();
 
   constructor(records: ApiRecords = createRecords()) {
     this.records = records;
@@ -43,6 +44,12 @@ export class InMemoryApi {
 
   getRequests(route: string): ReceivedRequest[] {
     return this.requests.filter(request => request.route === route);
+  }
+
+  /** Calls `listener` after each handled request. Returns a function that removes it. */
+  addRequestListener(listener: (request: ReceivedRequest) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
   }
 
   readonly httpAdapter: AxiosAdapter = async config => {
@@ -58,7 +65,9 @@ export class InMemoryApi {
       throw networkError;
     }
 
-    const {status, body} = this.handleRequest(parseRequest(config));
+    const request = parseRequest(config);
+    const {status, body} = this.handleRequest(request);
+    this.listeners.forEach(listener => listener(request));
     if (this.failureMode === 'lostResponse') {
       throw networkError;
     }

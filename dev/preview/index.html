@@ -11,6 +11,6 @@
   </head>
   <body>
     <main id="phone"></main>
-    <script type="module" src="./main.ts"></script>
+    <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -1,8 +1,12 @@
+import {resolve} from 'node:path';
+
 import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
 import {defineConfig, type Plugin} from 'vite';
 
 const SERVER_URL = process.env.PUBLIC_URL ?? 'http://127.0.0.1:8000';
+
+const PAGES = ['index.html', 'stand-in.html'];
 
 // The `.web` extensions select the browser builds that some libraries ship.
 const EXTENSIONS = [
@@ -62,6 +66,7 @@ export default defineConfig(({mode}) => ({
     minify: false,
     rolldownOptions: {
       moduleTypes: {'.js': 'jsx'},
+      input: PAGES.map(page => resolve(import.meta.dirname, page)),
       checks: {bundlerTimings: false},
     },
   },

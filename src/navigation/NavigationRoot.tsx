@@ -3,12 +3,12 @@ import {useMemo} from 'react';
 import {Portal} from 'react-native-paper';
 
 import {useAppTheme} from '../context/AppThemeProvider';
+import {useLiveUpdates} from '../hooks/useLiveUpdates';
 import {useServerSync} from '../hooks/useServerSync';
 import {LockGate} from '../screens/appLock/LockGate';
+import {ErrorBoundary} from '../screens/recovery/ErrorBoundary';
 import {SosSheet} from '../screens/sos/SosSheet';
 import {createNavigationTheme} from '../theme/libraryThemes';
-import {useLiveUpdates} from '../hooks/useLiveUpdates';
-import {ErrorBoundary} from '../screens/recovery/ErrorBoundary';
 import {linking, PendingLinkOpener, usePendingLink} from './linking';
 import {NotificationPermissionPrompt} from './NotificationPermissionPrompt';
 import {RootNavigator} from './RootNavigator';
@@ -26,14 +26,14 @@ export const NavigationRoot = () => {
       linking={linking}
       documentTitle={{enabled: false}}>
       <LockGate>
-<ErrorBoundary isSosAvailable>
-        {/* Sheets and dialogs render here, where they can navigate and the lock hides them. */}
-        <Portal.Host>
-          <RootNavigator />
-        </Portal.Host>
-<PendingLinkOpener {...pendingLink} />
-<NotificationPermissionPrompt />
-</ErrorBoundary>
+        <ErrorBoundary isSosAvailable>
+          {/* Sheets and dialogs render here, where they can navigate and the lock hides them. */}
+          <Portal.Host>
+            <RootNavigator />
+          </Portal.Host>
+          <PendingLinkOpener {...pendingLink} />
+          <NotificationPermissionPrompt />
+        </ErrorBoundary>
       </LockGate>
       <SosSheet />
     </NavigationContainer>

@@ -14,7 +14,8 @@ const BOOKING_URL = 'vetiver://bookings/booking-1';
 
 let device;
 
-const queryDetailHeading = () => screen.queryByRole('heading', {name: 'Booking'});
+const queryDetailHeading = () =>
+  screen.queryByRole('heading', {name: 'Booking'});
 
 beforeEach(async () => {
   device = await createSignedInDevice({

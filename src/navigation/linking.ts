@@ -1,4 +1,8 @@
-import {getStateFromPath, type LinkingOptions, useLinkTo} from '@react-navigation/native';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  useLinkTo,
+} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
 import {Linking} from 'react-native';
 

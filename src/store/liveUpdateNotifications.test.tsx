@@ -40,7 +40,9 @@ test.each([
 
   expect(await emitEvent(type)).toMatchObject({
     title,
-    body: expect.stringMatching(/^Swedish massage · Fri, Jan 8, 2:10–3:10\sPM$/),
+    body: expect.stringMatching(
+      /^Swedish massage · Fri, Jan 8, 2:10–3:10\sPM$/,
+    ),
     url: BOOKING_URL,
   });
 });
@@ -69,7 +71,9 @@ test('with several spas, a booking names its spa', async () => {
     memberships: [buildMembership(), buildMembership({spa: OAK_AND_EMBER})],
   });
 
-  expect((await emitEvent('booking_assigned')).body).toContain('Lotus House Spa');
+  expect((await emitEvent('booking_assigned')).body).toContain(
+    'Lotus House Spa',
+  );
 });
 
 test('a booking that cannot be loaded is still announced', async () => {
@@ -92,14 +96,16 @@ test.each(['membership_approved', 'membership_rejected', 'membership_removed'])(
   },
 );
 
-test.each(['sos_updated', 'booking_checked_in', 'booking_updated', 'subscribed'])(
-  '%s shows no notification',
-  async type => {
-    await launchWithRecords();
+test.each([
+  'sos_updated',
+  'booking_checked_in',
+  'booking_updated',
+  'subscribed',
+])('%s shows no notification', async type => {
+  await launchWithRecords();
 
-    expect(await emitEvent(type)).toBeUndefined();
-  },
-);
+  expect(await emitEvent(type)).toBeUndefined();
+});
 
 test('the end of the session clears the notifications', async () => {
   await launchWithRecords();
@@ -136,7 +142,9 @@ describe('a burst of 50 assignments on a slow connection', () => {
   });
 
   test('counts the other bookings in a summary', () => {
-    expect(services.notifications.displayed.at(-1).title).toBe('47 more updates');
+    expect(services.notifications.displayed.at(-1).title).toBe(
+      '47 more updates',
+    );
   });
 
   test('does not silence an event ten seconds later', async () => {

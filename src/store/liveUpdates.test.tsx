@@ -94,7 +94,10 @@ test('an approval opens the tabs', async () => {
   const {services} = await launchSignedInApp({memberships: [membership]});
   membership.status = 'approved';
 
-  await emitMessages(services, {type: 'membership_approved', id: membership.id});
+  await emitMessages(services, {
+    type: 'membership_approved',
+    id: membership.id,
+  });
 
   expect(screen.getByRole('tab', {name: 'Reviews'})).toBeOnTheScreen();
 });
@@ -119,7 +122,9 @@ test('50 simultaneous assignments refetch the schedule twice', async () => {
   );
   await advanceTime(5000);
 
-  expect(api.getRequests('GET /bookings')).toHaveLength(initialRequestCount + 2);
+  expect(api.getRequests('GET /bookings')).toHaveLength(
+    initialRequestCount + 2,
+  );
 });
 
 test('an unknown event type causes no refetch', async () => {

@@ -8,18 +8,19 @@ export const createBatcher = <Item>(
   handleBatch: (items: Item[]) => void,
 ): ((item: Item) => void) => {
   const pendingItems: Item[] = [];
-  let flushedAt = -Infinity;
+  let flushedAt = 0;
   let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
   const flushItems = (): void => {
-    flushedAt = performance.now();
+    flushedAt = Date.now();
     handleBatch(pendingItems.splice(0));
   };
 
   return item => {
     pendingItems.push(item);
     clearTimeout(flushTimer);
-    const remainingMs = flushedAt + intervalMs - performance.now();
+    // The elapsed time is negative after the device's clock was set back.
+    const remainingMs = intervalMs - Math.abs(Date.now() - flushedAt);
     if (remainingMs > 0) {
       flushTimer = setTimeout(flushItems, remainingMs);
     } else {

@@ -1,5 +1,8 @@
 import type {PropsWithChildren} from 'react';
-import {ErrorBoundary as BaseErrorBoundary, type FallbackProps} from 'react-error-boundary';
+import {
+  ErrorBoundary as BaseErrorBoundary,
+  type FallbackProps,
+} from 'react-error-boundary';
 
 import {useServices} from '../../context/ServicesProvider';
 import {RecoveryScreen} from './RecoveryScreen';

@@ -1,0 +1,148 @@
+/** What a manager or a client does outside the app. */
+import {addMinutes} from 'date-fns/addMinutes';
+
+import type {Booking, LiveEvent, MembershipStatus} from '../../src/api';
+import type {IconName} from '../../src/components/Icon';
+import {getEndTime} from '../../src/utils/bookings';
+import {buildBooking} from '../api/builders';
+import type {ApiRecords} from '../api/records';
+import {getRecord} from '../api/route';
+import {buildSampleBooking, buildSampleReview} from './sampleRecords';
+
+/** Changes `records` and returns the server's event, or undefined if no record qualifies. */
+export type RecordChange = (records: ApiRecords) => LiveEvent | undefined;
+
+interface ExternalAction {
+  title: string;
+  icon: IconName;
+  applyChange: RecordChange;
+}
+
+const BOOKING_OFFSET_MIN = 15;
+
+const findNextBooking = ({bookings}: ApiRecords): Booking | undefined =>
+  bookings.find(({status}) => status === 'confirmed');
+
+const createDecision =
+  (
+    previousStatus: MembershipStatus,
+    decision: 'approved' | 'rejected' | 'removed',
+  ): RecordChange =>
+  ({memberships}) => {
+    const membership = memberships.find(
+      ({status}) => status === previousStatus,
+    );
+    if (!membership) {
+      return undefined;
+    }
+    membership.status = decision;
+    membership.decidedAt = new Date().toISOString();
+    return {type: `membership_${decision}`, id: membership.id};
+  };
+
+const assignBooking: RecordChange = ({memberships, bookings}) => {
+  const spa = memberships.find(({status}) => status === 'approved')?.spa;
+  if (!spa) {
+    return undefined;
+  }
+  const lastEndTime = Math.max(Date.now(), ...bookings.map(getEndTime));
+  const startAt = addMinutes(lastEndTime, BOOKING_OFFSET_MIN).toISOString();
+  const booking = buildSampleBooking({spa, startAt}, bookings.length);
+  bookings.push(booking);
+  return {type: 'booking_assigned', id: booking.id};
+};
+
+const moveBooking: RecordChange = records => {
+  const booking = findNextBooking(records);
+  if (!booking) {
+    return undefined;
+  }
+  const {startAt, serviceDate, checkInOpensAt, checkInClosesAt} = buildBooking({
+    spa: getRecord(records.spas, booking.spaId),
+    startAt: addMinutes(booking.startAt, BOOKING_OFFSET_MIN).toISOString(),
+    durationMin: booking.durationMin,
+  });
+  Object.assign(booking, {
+    startAt,
+    serviceDate,
+    checkInOpensAt,
+    checkInClosesAt,
+  });
+  return {type: 'booking_moved', id: booking.id};
+};
+
+const cancelBooking: RecordChange = records => {
+  const booking = findNextBooking(records);
+  if (!booking) {
+    return undefined;
+  }
+  booking.status = 'cancelled';
+  return {type: 'booking_cancelled', id: booking.id};
+};
+
+const scanQrCode: RecordChange = records => {
+  const booking = findNextBooking(records);
+  if (!booking) {
+    return undefined;
+  }
+  booking.status = 'checked_in';
+  booking.checkedInAt = new Date().toISOString();
+  booking.checkInMethod = 'qr';
+  return {type: 'booking_checked_in', id: booking.id};
+};
+
+const addReview: RecordChange = ({reviews}) => {
+  const review = buildSampleReview(new Date(), reviews.length);
+  reviews.unshift(review);
+  return {type: 'review_received', id: review.id};
+};
+
+const acknowledgeSos: RecordChange = ({sosAlerts}) => {
+  const alert = sosAlerts.find(({status}) => status === 'active');
+  if (!alert) {
+    return undefined;
+  }
+  alert.acknowledgedAt = new Date().toISOString();
+  alert.deliveredAt ??= alert.acknowledgedAt;
+  return {type: 'sos_updated', id: alert.id};
+};
+
+export const EXTERNAL_ACTIONS: ExternalAction[] = [
+  {title: 'Scan the QR code', icon: 'qrcode-scan', applyChange: scanQrCode},
+  {
+    title: 'Assign a booking',
+    icon: 'calendar-plus',
+    applyChange: assignBooking,
+  },
+  {
+    title: 'Move the next booking',
+    icon: 'calendar-clock',
+    applyChange: moveBooking,
+  },
+  {
+    title: 'Cancel the next booking',
+    icon: 'calendar-remove',
+    applyChange: cancelBooking,
+  },
+  {title: 'Leave a review', icon: 'star-outline', applyChange: addReview},
+  {
+    title: 'Mark the SOS as seen',
+    icon: 'eye-check-outline',
+    applyChange: acknowledgeSos,
+  },
+  {
+    title: 'Approve the request',
+    icon: 'account-check-outline',
+    applyChange: createDecision('pending', 'approved'),
+  },
+  {
+    title: 'Decline the request',
+    icon: 'account-cancel-outline',
+    applyChange: createDecision('pending', 'rejected'),
+  },
+  {
+    title: 'Remove from the spa',
+    icon: 'account-remove-outline',
+    applyChange: createDecision('approved', 'removed'),
+  },
+];
