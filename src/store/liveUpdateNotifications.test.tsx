@@ -3,8 +3,12 @@ import {minutesInDay} from 'date-fns/constants';
 import {
   buildBooking,
   buildMembership,
+  buildTherapist,
+  LOTUS_HOUSE,
   OAK_AND_EMBER,
 } from '../../dev/api/builders';
+import {buildSosAlert} from '../../dev/api/routes/sos';
+import {buildSampleReview} from '../../dev/standIn/sampleRecords';
 import {
   advanceTime,
   launchSignedInApp,
@@ -105,6 +109,24 @@ test.each([
   await launchWithRecords();
 
   expect(await emitEvent(type)).toBeUndefined();
+});
+
+test('a notification is silent during an SOS', async () => {
+  await launchWithRecords({
+    therapist: buildTherapist({activeSosId: 'sos-1'}),
+    sosAlerts: [buildSosAlert({id: 'sos-1', spaId: LOTUS_HOUSE.id})],
+  });
+
+  expect((await emitEvent('booking_assigned')).isSilent).toBe(true);
+});
+
+test('a review names its rating and service only', async () => {
+  const review = buildSampleReview(new Date(), 0);
+  await launchWithRecords({reviews: [review]});
+
+  expect((await emitEvent('review_received', review.id)).body).toBe(
+    '5 stars for Swedish massage',
+  );
 });
 
 test('the end of the session clears the notifications', async () => {

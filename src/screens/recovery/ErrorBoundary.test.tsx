@@ -32,6 +32,10 @@ test('a render error is recorded', () => {
   expect(services.crashReporter.errors).toEqual([new Error('Render failed.')]);
 });
 
+test('the recovery screen still offers SOS', () => {
+  expect(screen.getByRole('button', {name: 'SOS'})).toBeOnTheScreen();
+});
+
 test('"Try again" returns to Bookings, not to the failed screen', async () => {
   await pressButton('Try again');
 
