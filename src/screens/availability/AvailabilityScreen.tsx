@@ -1,1 +1,8 @@
-export const AvailabilityScreen = () => null;
+import {Screen} from '../../components/Screen';
+import {WeeklyEditor} from './WeeklyEditor';
+
+export const AvailabilityScreen = () => (
+  <Screen>
+    <WeeklyEditor />
+  </Screen>
+);

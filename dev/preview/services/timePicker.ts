@@ -1,3 +1,0 @@
-import type {TimePicker} from '../../../src/services/TimePicker';
-
-export const timePicker: TimePicker = {};

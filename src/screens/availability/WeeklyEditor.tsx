@@ -1,0 +1,107 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList} from 'react-native';
+
+import {
+  type AvailabilityDay,
+  type TimeRange,
+  useGetAvailabilityQuery,
+} from '../../api';
+import {AppText} from '../../components/AppText';
+import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
+import {showToast} from '../../components/toasts';
+import {useLocale} from '../../context/LocaleProvider';
+import {useContentStyle} from '../../hooks/useContentStyle';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
+import {DayCard} from './DayCard';
+import {EmptyWeekCard} from './EmptyWeekCard';
+import {DEFAULT_RANGE, hasOverlap} from './ranges';
+import {SaveBar} from './SaveBar';
+import {useWeekDraft} from './useWeekDraft';
+import {
+  formatWeekday,
+  getActiveRanges,
+  getWeeklyMinutes,
+  MONDAY_TO_FRIDAY,
+  replaceRanges,
+  toggleDay,
+} from './week';
+import {WeekHeader} from './WeekHeader';
+import {WeekPlaceholder} from './WeekPlaceholder';
+
+export const WeeklyEditor = () => {
+  const {t} = useTranslation('availability');
+  const locale = useLocale();
+  const contentStyle = useContentStyle();
+  const listRef = useRef<FlatList<AvailabilityDay>>(null);
+  const query = useGetAvailabilityQuery();
+  const refreshControl = useRefreshControl(query.refetch);
+  const {days, hasChanges, isSaving, setDays, discardChanges, saveChanges} =
+    useWeekDraft(query);
+  const totalMinutes = getWeeklyMinutes(days);
+
+  const setRanges = (weekdays: number[], ranges: TimeRange[]): void =>
+    setDays(replaceRanges(days, weekdays, ranges));
+
+  const handleSave = async (): Promise<void> => {
+    const invalidDay = days.find(day => hasOverlap(getActiveRanges(day)));
+    if (invalidDay) {
+      listRef.current?.scrollToItem({item: invalidDay, viewPosition: 0.5});
+      showToast(
+        'error',
+        t('week.fixOverlap', {day: formatWeekday(invalidDay.weekday, locale)}),
+      );
+      return;
+    }
+    await saveChanges();
+  };
+
+  if (!query.data) {
+    return <WeekPlaceholder query={query} />;
+  }
+  return (
+    <>
+      <LastUpdatedBanner query={query} />
+      <FlatList
+        ref={listRef}
+        data={days}
+        keyExtractor={day => String(day.weekday)}
+        renderItem={({item: day}) => (
+          <DayCard
+            day={day}
+            onToggle={() => setDays(toggleDay(days, day.weekday))}
+            onChangeRanges={ranges => setRanges([day.weekday], ranges)}
+            onCopy={weekdays => setRanges(weekdays, day.ranges)}
+          />
+        )}
+        // A card that has not been measured yet has only an estimated offset.
+        onScrollToIndexFailed={({index, averageItemLength}) =>
+          listRef.current?.scrollToOffset({offset: index * averageItemLength})
+        }
+        refreshControl={refreshControl}
+        contentContainerStyle={contentStyle}
+        ListHeaderComponent={
+          totalMinutes === 0 && !hasChanges ? (
+            <EmptyWeekCard
+              onStart={() => setRanges(MONDAY_TO_FRIDAY, [DEFAULT_RANGE])}
+            />
+          ) : (
+            <WeekHeader totalMinutes={totalMinutes} />
+          )
+        }
+        ListFooterComponent={
+          <AppText variant="caption" color="textSecondary" isCentered>
+            {t('week.note')}
+          </AppText>
+        }
+      />
+      {hasChanges && (
+        <SaveBar
+          isSaving={isSaving}
+          onDiscard={discardChanges}
+          onSave={handleSave}
+        />
+      )}
+    </>
+  );
+};

@@ -1,3 +1,0 @@
-import type {TimePicker} from '../TimePicker';
-
-export const timePicker: TimePicker = {};
