@@ -2,5 +2,6 @@ export * from './checkIn';
 export * from './errors';
 export * from './generated';
 export {generatedApi as api} from './generated';
+export * from './profile';
 export * from './reviews';
 export * from './schedule';

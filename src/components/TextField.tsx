@@ -12,21 +12,37 @@ interface TextFieldProps extends Omit<TextInputProps, 'error' | 'label'> {
   errorMessage?: string;
   /** A control before the input, such as a country picker. */
   leading?: ReactNode;
+  /** A control after the input, such as an Add button. */
+  trailing?: ReactNode;
+  /** How much of a limit is used, such as `12 of 500`. */
+  counter?: string;
 }
 
 export const TextField = ({
   label,
   errorMessage,
   leading,
+  trailing,
+  counter,
   style,
   ...inputProps
 }: TextFieldProps) => {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.field}>
-      <AppText aria-hidden variant="labelStrong" color="textSecondary">
-        {label}
-      </AppText>
+      <View style={[styles.row, styles.labelRow]}>
+        <AppText aria-hidden variant="labelStrong" color="textSecondary">
+          {label}
+        </AppText>
+        {counter ? (
+          <AppText
+            variant="caption"
+            color={errorMessage ? 'error' : 'textSecondary'}
+            isTabular>
+            {counter}
+          </AppText>
+        ) : null}
+      </View>
       <View style={styles.row}>
         {leading}
         <TextInput
@@ -35,10 +51,13 @@ export const TextField = ({
           aria-label={label}
           error={Boolean(errorMessage)}
           outlineStyle={styles.outline}
-          contentStyle={styles.inputContent}
+          contentStyle={
+            inputProps.multiline ? styles.multilineContent : styles.inputContent
+          }
           {...inputProps}
           style={[styles.input, style]}
         />
+        {trailing}
       </View>
       <InlineError message={errorMessage} />
     </View>
@@ -49,11 +68,17 @@ const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     field: {gap: spacing.sm},
     row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+    labelRow: {alignItems: 'center', justifyContent: 'space-between'},
     input: {
       flexGrow: 1,
       flexBasis: 150,
       backgroundColor: colors.inputBackground,
     },
     inputContent: {minHeight: sizes.control},
+    multilineContent: {
+      minHeight: 120,
+      paddingTop: spacing.gap,
+      paddingBottom: spacing.gap,
+    },
     outline: {borderRadius: radii.control},
   });

@@ -1,4 +1,8 @@
-import type {SignUpRequest, Therapist} from '../../../src/api';
+import type {
+  ProfileUpdateRequest,
+  SignUpRequest,
+  Therapist,
+} from '../../../src/api';
 import {buildTherapist} from '../builders';
 import type {ApiRecords} from '../records';
 import {Refusal, type RouteRequest, type Routes} from '../route';
@@ -7,6 +11,14 @@ export const getTherapist = (records: ApiRecords): Therapist => {
   if (!records.therapist) {
     throw new Refusal(403, 'profile_required');
   }
+  return records.therapist;
+};
+
+const updateTherapist = (
+  records: ApiRecords,
+  changes: Partial<Therapist>,
+): Therapist => {
+  records.therapist = {...getTherapist(records), ...changes};
   return records.therapist;
 };
 
@@ -21,4 +33,21 @@ export const profileRoutes: Routes = {
 
   'GET /therapists/me': ({records}: RouteRequest): Therapist =>
     getTherapist(records),
+
+  'PATCH /therapists/me': ({
+    records,
+    body,
+  }: RouteRequest<ProfileUpdateRequest>): Therapist =>
+    updateTherapist(records, body),
+
+  'PUT /therapists/me/photo': ({
+    records,
+    body,
+  }: RouteRequest<FormData>): Therapist =>
+    updateTherapist(records, {
+      photoUrl: URL.createObjectURL(body.get('photo') as Blob),
+    }),
+
+  'DELETE /therapists/me/photo': ({records}: RouteRequest): Therapist =>
+    updateTherapist(records, {photoUrl: null}),
 };

@@ -1,1 +1,19 @@
-export const EditProfileScreen = () => null;
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {RootRoutes} from '../../navigation/routes';
+import {useAppSelector} from '../../store/hooks';
+import {selectProfile} from '../../store/selectors';
+import {ProfileEditor} from './ProfileEditor';
+
+type EditProfileScreenProps = NativeStackScreenProps<RootRoutes, 'EditProfile'>;
+
+export const EditProfileScreen = ({route}: EditProfileScreenProps) => {
+  // The profile card opens this screen, so the profile is cached until the session ends.
+  const profile = useAppSelector(selectProfile);
+  return profile ? (
+    <ProfileEditor
+      profile={profile}
+      capturedPhotoUri={route.params?.capturedPhotoUri}
+    />
+  ) : null;
+};

@@ -1,31 +1,95 @@
-import {formatIncompletePhoneNumber} from 'libphonenumber-js';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Therapist} from '../../api';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {spacing} from '../../theme';
+import {Chip} from '../../components/Chip';
+import {IconTile} from '../../components/IconTile';
+import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
+import {Touchable} from '../../components/Touchable';
+import {radii, spacing} from '../../theme';
+import {ProfileStatistics} from './ProfileStatistics';
 
 interface ProfileCardProps {
   profile: Therapist;
+  onEdit: () => void;
 }
 
-export const ProfileCard = ({profile}: ProfileCardProps) => (
-  <Card style={styles.card}>
-    <Avatar name={profile.displayName} size={76} />
-    <View style={styles.text}>
-      <AppText role="heading" variant="title">
-        {profile.displayName}
-      </AppText>
-      <AppText variant="label" color="textSecondary">
-        {formatIncompletePhoneNumber(profile.phone)}
-      </AppText>
-    </View>
-  </Card>
+const AVATAR_SIZE = 76;
+
+export const ProfileCard = ({profile, onEdit}: ProfileCardProps) => {
+  const {t} = useTranslation('profile');
+  const {displayName, photoUrl, experienceYears, bio, specialties} = profile;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Avatar name={displayName} photoUrl={photoUrl} size={AVATAR_SIZE} />
+        <View style={styles.identity}>
+          <AppText role="heading" variant="title">
+            {displayName}
+          </AppText>
+          <ProfileStatistics experienceYears={experienceYears} />
+        </View>
+        <Touchable
+          aria-label={t('card.edit')}
+          onPress={onEdit}
+          style={styles.editButton}>
+          <IconTile icon="pencil-outline" />
+        </Touchable>
+      </View>
+      {bio ? <AppText variant="label">{bio}</AppText> : null}
+      {specialties.length > 0 && (
+        <View style={styles.chips}>
+          {specialties.map(specialty => (
+            <Chip key={specialty} label={specialty} />
+          ))}
+        </View>
+      )}
+      {!bio && specialties.length === 0 && (
+        <>
+          <AppText variant="label" color="textSecondary">
+            {t('card.empty.message')}
+          </AppText>
+          <Button
+            label={t('card.empty.action')}
+            variant="tonal"
+            isCompact
+            onPress={onEdit}
+          />
+        </>
+      )}
+    </Card>
+  );
+};
+
+export const ProfileCardSkeleton = () => (
+  <Skeleton>
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <SkeletonBlock
+          width={AVATAR_SIZE}
+          height={AVATAR_SIZE}
+          radius={radii.pill}
+        />
+        <View style={styles.identity}>
+          <SkeletonBlock width="60%" height={22} />
+          <SkeletonBlock width="45%" />
+        </View>
+      </View>
+      <SkeletonBlock />
+      <SkeletonBlock width="70%" />
+    </Card>
+  </Skeleton>
 );
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.gap},
-  text: {flex: 1},
+  card: {gap: spacing.gap},
+  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.gap},
+  identity: {flex: 1, gap: spacing.xs},
+  editButton: {margin: -spacing.xs, padding: spacing.xs},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });

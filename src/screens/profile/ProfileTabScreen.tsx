@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {version} from '../../../app.json';
 import {useGetProfileQuery} from '../../api';
+import {AppText} from '../../components/AppText';
 import {HeaderPanel} from '../../components/HeaderPanel';
 import type {IconName} from '../../components/Icon';
 import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
@@ -10,7 +12,6 @@ import {MenuRow} from '../../components/MenuRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
-import {Skeleton, SkeletonRow} from '../../components/Skeleton';
 import {type LegalPage, useOpenLegalPage} from '../../hooks/useOpenLegalPage';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {useAppSelector} from '../../store/hooks';
@@ -18,7 +19,7 @@ import {selectApprovedSpas, selectIsApproved} from '../../store/selectors';
 import {AppLockRow} from '../appLock/AppLockRow';
 import {SignOutRow} from '../auth/SignOutRow';
 import {SosLocationRow} from '../sos/SosLocationRow';
-import {ProfileCard} from './ProfileCard';
+import {ProfileCard, ProfileCardSkeleton} from './ProfileCard';
 
 const LEGAL_LINKS: {page: LegalPage; icon: IconName}[] = [
   {page: 'support', icon: 'lifebuoy'},
@@ -37,14 +38,17 @@ export const ProfileTabScreen = () => {
 
   const renderProfile = () => {
     if (profileQuery.data) {
-      return <ProfileCard profile={profileQuery.data} />;
+      return (
+        <ProfileCard
+          profile={profileQuery.data}
+          onEdit={() => navigation.navigate('EditProfile')}
+        />
+      );
     }
     return profileQuery.error ? (
       <LoadError query={profileQuery} />
     ) : (
-      <Skeleton>
-        <SkeletonRow />
-      </Skeleton>
+      <ProfileCardSkeleton />
     );
   };
 
@@ -84,6 +88,9 @@ export const ProfileTabScreen = () => {
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         </RowGroup>
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('version', {version})}
+        </AppText>
       </ScrollContent>
     </Screen>
   );

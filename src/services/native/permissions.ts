@@ -16,6 +16,8 @@ import type {
   PermissionStatus,
 } from '../Permissions';
 
+const ANDROID_10_API_LEVEL = 29;
+
 /** The platform's permissions for a capability. Any one of them is enough. */
 const getPlatformPermissions = (
   name: Exclude<PermissionName, 'notifications'>,
@@ -26,8 +28,13 @@ const getPlatformPermissions = (
     case 'camera':
       return [isIos ? IOS.CAMERA : ANDROID.CAMERA];
     case 'photoLibrary':
-      // Android's photo picker needs no permission.
-      return isIos ? [IOS.PHOTO_LIBRARY] : [];
+      if (isIos) {
+        return [IOS.PHOTO_LIBRARY];
+      }
+      // react-native-image-crop-picker needs a permission only up to Android 10.
+      return Number(Platform.Version) <= ANDROID_10_API_LEVEL
+        ? [ANDROID.WRITE_EXTERNAL_STORAGE]
+        : [];
     case 'location':
       return isIos
         ? [IOS.LOCATION_WHEN_IN_USE]
@@ -35,13 +42,19 @@ const getPlatformPermissions = (
   }
 };
 
+/** The most permissive of `statuses`. A capability that needs no permission is granted. */
 const combineStatuses = (statuses: LibraryStatus[]): PermissionStatus => {
-  const refusals = statuses.filter(
-    status => status !== 'granted' && status !== 'limited',
-  );
-  return refusals.length < statuses.length
-    ? 'granted'
-    : (refusals[0] ?? 'granted');
+  if (
+    statuses.length === 0 ||
+    statuses.includes('granted') ||
+    statuses.includes('limited')
+  ) {
+    return 'granted';
+  }
+  if (statuses.includes('denied')) {
+    return 'denied';
+  }
+  return statuses.includes('blocked') ? 'blocked' : 'unavailable';
 };
 
 export const permissions: Permissions = {

@@ -1,3 +1,0 @@
-import type {Camera} from '../../../src/services/Camera';
-
-export const camera: Camera = {};

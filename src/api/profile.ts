@@ -1,0 +1,70 @@
+import type {TypedMutationOnQueryStarted} from '@reduxjs/toolkit/query/react';
+import {toFormData} from 'axios';
+
+import type {baseQuery, Dependencies} from './baseQuery';
+import {generatedApi, type Therapist} from './generated';
+
+interface PhotoUploadArguments {
+  photoUri: string;
+  /** Receives the fraction that has been sent, from 0 to 1. */
+  onProgress: (fraction: number) => void;
+}
+
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+/** Caches the returned profile, so that the change shows even when the refetch is late or fails. */
+const cacheProfile: TypedMutationOnQueryStarted<
+  Therapist,
+  unknown,
+  typeof baseQuery,
+  'api'
+> = async (_argument, {dispatch, queryFulfilled}) => {
+  // The caller of the mutation reports its failure.
+  const response = await queryFulfilled.catch(() => undefined);
+  if (response) {
+    dispatch(
+      generatedApi.util.updateQueryData(
+        'getProfile',
+        undefined,
+        () => response.data,
+      ),
+    );
+  }
+};
+
+export const profileApi = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      updateProfile: {onQueryStarted: cacheProfile},
+      removePhoto: {onQueryStarted: cacheProfile},
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      // The generated `replacePhoto` would send its body as JSON.
+      uploadPhoto: build.mutation<Therapist, PhotoUploadArguments>({
+        queryFn: async (
+          {photoUri, onProgress},
+          {extra},
+          _options,
+          sendRequest,
+        ) => {
+          const {photoPicker} = (extra as Dependencies).services;
+          const photo = await photoPicker.createFormPart(photoUri);
+          // The platform sets Content-Type, because the header contains its multipart boundary.
+          const result = await sendRequest({
+            url: '/therapists/me/photo',
+            method: 'PUT',
+            body: toFormData({photo}, new FormData()),
+            timeout: UPLOAD_TIMEOUT_MS,
+            onUploadProgress: ({progress = 0}) => onProgress(progress),
+          });
+          return result.error ? result : {data: result.data as Therapist};
+        },
+        onQueryStarted: cacheProfile,
+        invalidatesTags: ['therapists'],
+      }),
+    }),
+  });
+
+export const {useUploadPhotoMutation} = profileApi;

@@ -1,3 +1,0 @@
-import type {Camera} from '../Camera';
-
-export const camera: Camera = {};
