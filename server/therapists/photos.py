@@ -19,7 +19,7 @@ def encode_profile_photo(file: IO[bytes]) -> bytes:
         raise ApiError(
             Reason.INVALID_IMAGE, f"`photo` exceeds {MAX_MEGAPIXELS} megapixels."
         ) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         raise ApiError(
             Reason.INVALID_IMAGE, "`photo` is not a readable JPEG, PNG or WebP image."
         ) from error

@@ -13,6 +13,10 @@ JPEG_TOLERANCE = 5
 TEN_MEGABYTES = 10 * 1024 * 1024
 GRADIENT = Image.linear_gradient("L")
 JPEG = encode_image(GRADIENT)
+# One orientation tag whose values lie beyond the end of the block.
+UNREADABLE_ORIENTATION_EXIF = b"Exif\0\0MM" + bytes.fromhex(
+    "002a 00000008 0001 0112 0003 00000100 00060000 00000000"
+)
 
 
 @pytest.fixture(scope="module")
@@ -101,9 +105,11 @@ def test_transparency_becomes_white(therapist_client):
         pytest.param(JPEG[:-200], id="truncated JPEG"),
         pytest.param(encode_image(GRADIENT, "PNG")[:100], id="truncated PNG"),
         pytest.param(encode_image(GRADIENT, "WEBP")[:100], id="truncated WebP"),
+        pytest.param(encode_image(GRADIENT, exif=UNREADABLE_ORIENTATION_EXIF), id="orientation"),
         pytest.param(encode_image(GRADIENT, "TIFF"), id="other format"),
     ],
 )
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
 def test_unreadable_image_is_refused(therapist_client, content):
     assert get_refusal(upload_photo(therapist_client, content)) == (400, "invalid_image")
 
