@@ -22,6 +22,13 @@ export const serializeClockTime = (minuteOfDay: number): string =>
     .map(part => String(part).padStart(2, '0'))
     .join(':');
 
+const formatHour = (time: number, locale: Locale): string =>
+  getDateTimeFormat(locale.languageTag, {
+    hour: 'numeric',
+    hourCycle: 'h12',
+    timeZone: 'UTC',
+  }).format(time);
+
 /** Formats `HH:mm` as `9 AM`, `9:30 AM` or `09:30`, and the day's end as `midnight` or `24:00`. */
 export const formatClockTime = (clockTime: string, locale: Locale): string => {
   const minuteOfDay = parseClockTime(clockTime);
@@ -31,14 +38,13 @@ export const formatClockTime = (clockTime: string, locale: Locale): string => {
       : i18next.t('range.midnight', {ns: 'availability'});
   }
   const time = minuteOfDay * millisecondsInMinute;
-  if (locale.uses24HourClock || minuteOfDay % minutesInHour !== 0) {
-    return formatTime(time, 'UTC', locale);
-  }
-  return getDateTimeFormat(locale.languageTag, {
-    hour: 'numeric',
-    hourCycle: 'h12',
-    timeZone: 'UTC',
-  }).format(time);
+  const showsMinutes =
+    locale.uses24HourClock || minuteOfDay % minutesInHour !== 0;
+  const text = showsMinutes
+    ? formatTime(time, 'UTC', locale)
+    : formatHour(time, locale);
+  // A no-break space keeps "PM" on the same line as its hour.
+  return text.replace(/\s/g, '\u00A0');
 };
 
 /** Formats both bounds for one phrase, so that an "AM" or "PM" they share appears only on `end`. */
