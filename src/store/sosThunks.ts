@@ -9,7 +9,12 @@ import {
 import type {AppThunk} from './rootReducer';
 import {selectTherapistId} from './sessionSlice';
 import {getPendingRequestType, type LocalAlert} from './sosAlerts';
-import {selectOldestAlert, sosRefused, sosResumed} from './sosSlice';
+import {
+  selectCurrentAlert,
+  selectOldestAlert,
+  sosRefused,
+  sosResumed,
+} from './sosSlice';
 
 const UNCACHED_QUERY = {subscribe: false, forceRefetch: true};
 
@@ -47,13 +52,16 @@ const sendAlert =
 
 const sendClosure =
   ({id, closingStatus}: LocalAlert): AppThunk =>
-  async dispatch => {
+  async (dispatch, getState) => {
     const {error} = await dispatch(updateAlert(id, {status: closingStatus}));
     if (!error) {
-      showToast(
-        'success',
-        i18next.t('closed', {ns: 'sos', context: closingStatus}),
-      );
+      // Over a newer alert, the confirmation would seem to be about that one.
+      if (!selectCurrentAlert(getState())) {
+        showToast(
+          'success',
+          i18next.t('closed', {ns: 'sos', context: closingStatus}),
+        );
+      }
       dispatch(api.util.invalidateTags(['therapists', 'deletion']));
     } else if (isRefusal(error)) {
       showErrorToast(error);

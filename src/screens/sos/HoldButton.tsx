@@ -15,7 +15,7 @@ import {
 } from 'react-native-reanimated';
 
 import {useServices} from '../../context/ServicesProvider';
-import {TRANSITION_DURATION_MS} from '../../theme';
+import {spacing, TRANSITION_DURATION_MS} from '../../theme';
 import {ProgressRing} from './ProgressRing';
 import {DIAL_SIZE, SosDial} from './SosDial';
 
@@ -60,7 +60,7 @@ export const HoldButton = ({onComplete}: HoldButtonProps) => {
     },
   });
   // Claims the movement of an unsteady finger, which would otherwise drag the sheet and end the hold.
-  const panGesture = usePanGesture({minDistance: 0});
+  const panGesture = usePanGesture({minDistance: 1});
   const gesture = useSimultaneousGestures(holdGesture, panGesture);
 
   return (
@@ -86,5 +86,5 @@ export const HoldButton = ({onComplete}: HoldButtonProps) => {
 };
 
 const styles = StyleSheet.create({
-  button: {alignSelf: 'center'},
+  button: {alignSelf: 'center', marginTop: spacing.sm},
 });
