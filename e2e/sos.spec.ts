@@ -38,7 +38,7 @@ test.beforeEach(async ({page, spa, therapist}) => {
   await expect(getButton(page, 'Call 911')).toBeInViewport({ratio: 1});
 });
 
-test('acceptance check 8: an SOS resumes after a force-quit and closes as a false alarm', async ({
+test('an SOS resumes after a force-quit and closes as a false alarm', async ({
   page,
   spa,
 }) => {

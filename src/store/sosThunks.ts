@@ -62,7 +62,7 @@ const sendClosure =
           i18next.t('closed', {ns: 'sos', context: closingStatus}),
         );
       }
-      dispatch(api.util.invalidateTags(['therapists', 'deletion']));
+      dispatch(api.util.invalidateTags(['therapists', 'deletion-blockers']));
     } else if (isRefusal(error)) {
       showErrorToast(error);
       dispatch(sosRefused({id, reason: error.reason}));

@@ -17,6 +17,7 @@ import {
   settleApp,
   shiftClock,
 } from '../../../dev/testing/app';
+import {emitMessages} from '../../../dev/testing/liveUpdates';
 import {
   closeSosSheet,
   completeSosHold,
@@ -109,6 +110,14 @@ describe('after the hold', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       expectedText,
     );
+  });
+
+  test('a live update reports the acknowledgement before the next poll', async () => {
+    const [alert] = api.records.sosAlerts;
+    alert.acknowledgedAt = new Date().toISOString();
+    await emitMessages(services, {type: 'sos_updated', id: alert.id});
+
+    expect(screen.getByText('Seen by a manager')).toBeOnTheScreen();
   });
 
   test('the SOS button shows the active alert instead of a second hold', async () => {
