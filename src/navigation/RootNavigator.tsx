@@ -33,7 +33,9 @@ export const RootNavigator = () => {
   const hasProfile = useAppSelector(selectHasProfile);
 
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator
+      // On iOS, react-native-screens overrides <StatusBar> with each screen's own style.
+      screenOptions={{headerShown: false, statusBarStyle: 'light'}}>
       {!isSignedIn && (
         <>
           <Stack.Screen name="PhoneSignIn" component={PhoneSignInScreen} />

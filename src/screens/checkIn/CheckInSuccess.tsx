@@ -11,6 +11,7 @@ import {useLocale} from '../../context/LocaleProvider';
 import {useServices} from '../../context/ServicesProvider';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useAppSelector} from '../../store/hooks';
+import {selectIsLocked} from '../../store/lockSlice';
 import {selectApprovedSpas} from '../../store/selectors';
 import {radii, spacing, type Theme} from '../../theme';
 import {formatBookingTime} from '../../utils/bookings';
@@ -30,7 +31,9 @@ export const CheckInSuccess = ({booking, onDone}: CheckInSuccessProps) => {
   );
   const title = t('success.title', {clientName: booking.clientDisplayName});
 
-  useAnnouncement(title);
+  // The sheet stays mounted behind the Lock screen, where the client's name must not be spoken.
+  const isLocked = useAppSelector(selectIsLocked);
+  useAnnouncement(isLocked ? undefined : title);
   useEffect(() => {
     haptics.playEffect('success');
   }, [haptics]);
