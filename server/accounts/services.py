@@ -88,6 +88,12 @@ def delete_user_session(*, user: User) -> None:
         delete_session(session=session)
 
 
+def set_user_active(*, user: User, is_active: bool) -> None:
+    User.objects.filter(id=user.id).update(is_active=is_active)
+    if not is_active:
+        delete_user_session(user=user)
+
+
 def lock_user(*, user_id: UUID) -> User:
     """Lock the user's row until the enclosing transaction ends. Take it before a therapist lock."""
     return User.objects.select_for_update(no_key=True).get(id=user_id)

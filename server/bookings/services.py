@@ -44,8 +44,7 @@ class BookingInput:
 @transaction.atomic
 def upsert_booking(*, spa: Spa, external_id: str, booking_input: BookingInput) -> Booking:
     """Create or update the spa's booking `external_id`. A repeated call changes nothing."""
-    # The spa lock serializes concurrent creations of one `external_id`, which have no row to lock.
-    Spa.objects.select_for_update(no_key=True).get(id=spa.id)
+    _lock_spa(spa)
     matching_bookings = Booking.objects.filter(spa=spa, external_id=external_id)
     stored_therapist_ids = matching_bookings.values_list("therapist_id", flat=True)
     lock_therapists(therapist_ids=[booking_input.therapist_id, *stored_therapist_ids])
@@ -60,6 +59,19 @@ def upsert_booking(*, spa: Spa, external_id: str, booking_input: BookingInput) -
     booking, _ = Booking.objects.update_or_create(spa=spa, external_id=external_id, defaults=fields)
     publish_booking_change(previous=stored, booking=booking)
     return booking
+
+
+@transaction.atomic
+def update_booking(*, booking: Booking, **changes: Any) -> Booking:
+    """Change some fields of `BookingInput`, under the rules of `upsert_booking`."""
+    _lock_spa(booking.spa)
+    booking.refresh_from_db()
+    # The code is stored only as a hash. Omitting it keeps that hash.
+    field_names = BookingInput.__annotations__.keys() - {"check_in_code"}
+    booking_input = BookingInput(**{name: getattr(booking, name) for name in field_names} | changes)
+    return upsert_booking(
+        spa=booking.spa, external_id=booking.external_id, booking_input=booking_input
+    )
 
 
 def check_in_booking(*, booking: Booking, method: CheckInMethod) -> None:
@@ -101,6 +113,11 @@ def complete_finished_bookings() -> None:
 
 def hash_check_in_code(code: str) -> str:
     return compute_keyed_hash(purpose="check_in_code", value=code)
+
+
+def _lock_spa(spa: Spa) -> None:
+    """Serialize the spa's booking writes. A booking that is being created has no row to lock."""
+    Spa.objects.select_for_update(no_key=True).get(id=spa.id)
 
 
 def _build_booking_fields(

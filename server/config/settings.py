@@ -7,6 +7,7 @@ from urllib.parse import urlsplit
 
 import django_stubs_ext
 import environ
+from celery.schedules import crontab
 
 django_stubs_ext.monkeypatch()
 
@@ -24,7 +25,13 @@ TERMS_VERSION = "2027-01-08"
 SIGN_IN_COUNTRY_CODES: list[str] = env.list("SIGN_IN_COUNTRY_CODES", default=[])
 SIGN_IN_REQUESTS_PER_IP_PER_HOUR: int = env.int("SIGN_IN_REQUESTS_PER_IP_PER_HOUR", default=60)
 
-SMS_GATEWAY_CLASS: str = env.str("SMS_GATEWAY_CLASS")
+# Outgoing messages. No variable can select another gateway or allow local webhook targets.
+
+SMS_GATEWAY_CLASS = "notifications.kannel.KannelSmsGateway"
+SMS_SENDER: str = env.str("SMS_SENDER")
+KANNEL_URL: str = env.str("KANNEL_URL")
+KANNEL_USERNAME: str = env.str("KANNEL_USERNAME")
+KANNEL_PASSWORD: str = env.str("KANNEL_PASSWORD")
 
 WEBHOOKS_ALLOW_LOCAL_TARGETS = False
 
@@ -42,12 +49,6 @@ TIME_ZONE = "UTC"
 AUTH_USER_MODEL = "accounts.User"
 
 INSTALLED_APPS = [
-    "django.contrib.auth",
-    "django.contrib.contenttypes",
-    "django.contrib.postgres",
-    "django.contrib.staticfiles",
-    "drf_spectacular",
-    "rest_framework",
     # Each project app imports only the apps listed before it.
     "core",
     "notifications",
@@ -63,13 +64,28 @@ INSTALLED_APPS = [
     "profiles",
     "partners",
     "pages",
+    # Libraries come last, so that project templates override theirs.
+    "django.contrib.admin",
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.messages",
+    "django.contrib.postgres",
+    "django.contrib.sessions",
+    "django.contrib.staticfiles",
+    "drf_spectacular",
+    "rest_framework",
 ]
 
 MIDDLEWARE = [
+    "core.middleware.RequestLogMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
+    "core.middleware.NoStoreMiddleware",
+    "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
+    "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
 
@@ -77,7 +93,14 @@ TEMPLATES = [
     {
         "BACKEND": "django.template.backends.django.DjangoTemplates",
         "APP_DIRS": True,
-        "OPTIONS": {"context_processors": ["core.context_processors.get_operator_context"]},
+        "OPTIONS": {
+            "context_processors": [
+                "core.context_processors.get_operator_context",
+                "django.contrib.auth.context_processors.auth",
+                "django.contrib.messages.context_processors.messages",
+                "django.template.context_processors.request",
+            ]
+        },
     }
 ]
 
@@ -85,15 +108,58 @@ DATABASES = {"default": env.db("DATABASE_URL")}
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=8),
+    "timeout": 5,
 }
 
-MEDIA_ROOT = BASE_DIR / "media"
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+STORAGES: dict[str, dict[str, Any]] = {
+    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
+    "staticfiles": {"BACKEND": "whitenoise.storage.CompressedStaticFilesStorage"},
+}
+if s3_bucket := env.str("S3_BUCKET", default=""):
+    STORAGES["default"] = {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {
+            "bucket_name": s3_bucket,
+            "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
+        },
+    }
+
 STATIC_URL = "static/"
 STATIC_ROOT: Path | None = BASE_DIR / "staticfiles"
 
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = [r"^(health|ready)$"]
+SECURE_HSTS_SECONDS = 365 * 24 * 3600
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
 CSRF_COOKIE_SECURE = True
+SESSION_COOKIE_SECURE = True
+
+AUTH_PASSWORD_VALIDATORS = [
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {
+        "NAME": "django.contrib.auth.password_validation.MinimumLengthValidator",
+        "OPTIONS": {"min_length": 12},
+    },
+]
+
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"default": {"()": "core.logging.JsonFormatter"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
+    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="INFO")},
+    "loggers": {
+        # Replaces Django's own handlers, so that its records reach only the root handler.
+        "django": {"handlers": [], "level": "NOTSET"},
+        # RequestLogMiddleware already logs every refusal.
+        "django.request": {"level": "ERROR"},
+        # Below WARNING, these libraries log URLs and headers. A Kannel URL holds the SMS text.
+        **{name: {"level": "WARNING"} for name in ("botocore", "httpcore", "httpx")},
+    },
+}
 
 # API
 
@@ -161,6 +227,8 @@ CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_TASK_QUEUES = {name: {"routing_key": name} for name in ("celery", "sms", "email", "webhook")}
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE = {
     "enqueue-due-deliveries": {
         "task": "notifications.tasks.enqueue_due_deliveries",
@@ -175,5 +243,14 @@ CELERY_BEAT_SCHEDULE = {
     "complete-finished-bookings": {
         "task": "bookings.tasks.complete_finished_bookings",
         "schedule": timedelta(minutes=1),
+    },
+    **{
+        task_name: {"task": task_name, "schedule": crontab(minute=0)}
+        for task_name in (
+            "accounts.tasks.purge_expired_credentials",
+            "checkin.tasks.purge_expired_tokens",
+            "core.tasks.purge_attempt_logs",
+            "notifications.tasks.purge_old_deliveries",
+        )
     },
 }

@@ -1,4 +1,6 @@
+from django.contrib import admin
 from django.urls import include, path
+from django.views.generic import RedirectView
 
 urlpatterns = [
     path("", include("bookings.urls")),
@@ -12,6 +14,9 @@ urlpatterns = [
     path("", include("sos.urls")),
     path("", include("therapists.urls")),
     path("", include("pages.urls")),
+    path("", include("core.urls")),
+    path("admin", RedirectView.as_view(pattern_name="admin:index")),
+    path("admin/", admin.site.urls),
     path("partner/", include("partners.urls")),
 ]
 

@@ -2,15 +2,13 @@
 
 import random
 from collections.abc import Callable
-from dataclasses import fields
 from datetime import timedelta
 from functools import partial
-from typing import Any
 
 from django.utils import timezone
 
 from bookings.models import OPEN_STATUSES, Booking, BookingStatus
-from bookings.services import BookingInput, upsert_booking
+from bookings.services import update_booking
 from checkin.qr_payload import encode_qr_payload
 from checkin.services import check_in_by_scan
 from core.errors import ApiError, Reason
@@ -42,18 +40,13 @@ def assign_booking(membership_id: str) -> None:
     create_sample_booking(membership=membership, index=bookings.count(), start_at=start_at)
 
 
-def update_booking(booking_id: str, **changes: Any) -> None:
-    booking = Booking.objects.get(id=booking_id)
-    # The code is stored only as a hash. Omitting it keeps that hash.
-    field_names = {field.name for field in fields(BookingInput)} - {"check_in_code"}
-    stored_values = {name: getattr(booking, name) for name in field_names}
-    booking_input = BookingInput(**stored_values | changes)
-    upsert_booking(spa=booking.spa, external_id=booking.external_id, booking_input=booking_input)
+def set_booking_status(booking_id: str, status: BookingStatus) -> None:
+    update_booking(booking=Booking.objects.get(id=booking_id), status=status)
 
 
 def postpone_booking(booking_id: str) -> None:
-    start_at = Booking.objects.get(id=booking_id).start_at
-    update_booking(booking_id, start_at=start_at + timedelta(minutes=15))
+    booking = Booking.objects.get(id=booking_id)
+    update_booking(booking=booking, start_at=booking.start_at + timedelta(minutes=15))
 
 
 def scan_qr_code(booking_id: str) -> None:
@@ -100,9 +93,9 @@ ACTIONS: dict[str, Callable[[str], None]] = {
     "reject_membership": partial(set_membership_status, status=MembershipStatus.REJECTED),
     "remove_membership": partial(set_membership_status, status=MembershipStatus.REMOVED),
     "assign_booking": assign_booking,
-    "confirm_booking": partial(update_booking, status=BookingStatus.CONFIRMED),
-    "cancel_booking": partial(update_booking, status=BookingStatus.CANCELLED),
-    "complete_booking": partial(update_booking, status=BookingStatus.COMPLETED),
+    "confirm_booking": partial(set_booking_status, status=BookingStatus.CONFIRMED),
+    "cancel_booking": partial(set_booking_status, status=BookingStatus.CANCELLED),
+    "complete_booking": partial(set_booking_status, status=BookingStatus.COMPLETED),
     "postpone_booking": postpone_booking,
     "scan_qr_code": scan_qr_code,
     "expire_qr_codes": expire_qr_codes,

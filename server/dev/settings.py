@@ -14,7 +14,7 @@ from config.settings import (
     CELERY_BROKER_TRANSPORT_OPTIONS,
     DATABASES,
     INSTALLED_APPS,
-    env,
+    LOGGING,
 )
 
 DEBUG = True
@@ -26,10 +26,12 @@ DATABASE_NAME = DATABASES["default"]["NAME"]
 CELERY_BROKER_TRANSPORT_OPTIONS["global_keyprefix"] = f"{DATABASE_NAME}:"
 FAKE_SMS_PATH = BASE_DIR / "build" / f"sms-{DATABASE_NAME}.jsonl"
 
+SMS_GATEWAY_CLASS = "dev.sms.FakeSmsGateway"
 WEBHOOKS_ALLOW_LOCAL_TARGETS = True
 
 SECURE_SSL_REDIRECT = False
 CSRF_COOKIE_SECURE = False
+SESSION_COOKIE_SECURE = False
 
 STATIC_ROOT = None
 WHITENOISE_USE_FINDERS = True
@@ -37,10 +39,6 @@ WHITENOISE_AUTOREFRESH = True
 # WhiteNoise streams files synchronously. Only development serves them over ASGI.
 warnings.filterwarnings("ignore", "StreamingHttpResponse must consume synchronous iterators")
 
-LOGGING = {
-    "version": 1,
-    "disable_existing_loggers": False,
-    "handlers": {"console": {"class": "logging.StreamHandler"}},
-    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="INFO")},
-    "loggers": {"django": {"handlers": [], "level": "NOTSET"}},
-}
+LOGGING["formatters"]["default"] = {"format": "%(levelname)s %(message)s"}
+# uvicorn prints its own line per request, and the periodic tasks would add four every 10 seconds.
+LOGGING["loggers"] |= {"core.middleware": {"level": "WARNING"}, "celery": {"level": "WARNING"}}

@@ -54,8 +54,8 @@ def redirect_unsent_webhooks(*, previous_secret: str, url: str, secret: str) -> 
 
 
 def retry_delivery(*, delivery: Delivery) -> None:
-    """Give a failed delivery a new series of attempts."""
-    Delivery.objects.filter(id=delivery.id, status=DeliveryStatus.FAILED).update(
+    """Give an unsent delivery a new series of attempts."""
+    Delivery.objects.filter(id=delivery.id).exclude(status=DeliveryStatus.SENT).update(
         status=DeliveryStatus.PENDING, attempt_count=0, next_attempt_at=timezone.now()
     )
 

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from celery import shared_task
 from django.utils import timezone
 
@@ -5,6 +7,7 @@ from notifications.models import Channel, Delivery, DeliveryStatus
 from notifications.sending import attempt_delivery
 
 MAX_DELIVERIES_PER_SWEEP = 2000
+DELIVERY_RETENTION = timedelta(days=30)
 
 
 @shared_task
@@ -21,6 +24,11 @@ def enqueue_due_deliveries() -> None:
     for channel in Channel:
         for delivery in due_deliveries.filter(channel=channel)[:MAX_DELIVERIES_PER_SWEEP]:
             enqueue_delivery(delivery)
+
+
+@shared_task
+def purge_old_deliveries() -> None:
+    Delivery.objects.filter(created_at__lt=timezone.now() - DELIVERY_RETENTION).delete()
 
 
 def enqueue_delivery(delivery: Delivery) -> None:

@@ -1,5 +1,6 @@
 """Account deletion. A feature that stores personal data adds its erasure here."""
 
+from django.contrib.admin.models import LogEntry
 from django.db import transaction
 
 from accounts.models import User
@@ -48,3 +49,11 @@ def _erase_records(therapist: Therapist) -> None:
     therapist.availability_days.all().delete()
     therapist.check_in_tokens.all().delete()
     therapist.reviews.update(therapist=None, booking=None)
+    _erase_admin_log_entries(therapist)
+
+
+def _erase_admin_log_entries(therapist: Therapist) -> None:
+    record_ids = [therapist.pk]
+    for records in (therapist.memberships, therapist.bookings, therapist.sos_alerts):
+        record_ids += records.values_list("id", flat=True)
+    LogEntry.objects.filter(object_id__in=map(str, record_ids)).delete()

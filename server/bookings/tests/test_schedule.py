@@ -82,3 +82,7 @@ def test_query_count_is_independent_of_the_row_count(therapist_client, membershi
         create_booking(membership, starts_in_min=index * 60)
 
     assert count_queries(lambda: get_schedule(therapist_client)) == expected_count
+
+
+def test_schedule_is_not_stored_by_http_caches(therapist_client, membership):
+    assert get_schedule(therapist_client)["Cache-Control"] == "no-store"

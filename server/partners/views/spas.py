@@ -4,9 +4,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from core.validation import validate_body
-from partners.serializers.spas import NewSpaSerializer
 from partners.views.base import PlatformApiView
-from spas.serializers import SpaSerializer
+from spas.serializers import NewSpaSerializer, SpaSerializer
 from spas.services import create_spa
 
 

@@ -4,13 +4,15 @@ from pathlib import PurePosixPath
 
 import pytest
 from django.conf import settings
+from django.contrib.admin.models import CHANGE, LogEntry
 from django.db import connection
 from PIL import Image
 
-from accounts.models import AuthSession
+from accounts.models import AuthSession, User
 from accounts.tests.sign_in import request_code
 from availability.tests.requests import build_week, put_week
 from checkin.tests.requests import issue_token
+from core.tests.helpers import reload_record
 from notifications.tasks import enqueue_due_deliveries
 from partners.tests.requests import set_priority_status
 from profiles.tests.requests import delete_account, encode_image, update_profile, upload_photo
@@ -26,6 +28,7 @@ def personal_values(therapist_client, platform_client, therapist, spa, membershi
     # Each key is a text to search for, in the JSON form of a row; its function stores that text.
     writers = {
         "Лена Ким": lambda: store_name(client, "Лена Ким"),
+        "Lena Kim": lambda: store_admin_log_entry(client, therapist, "Lena Kim"),
         "Trained in Kerala": lambda: update_profile(client, bio="Trained in Kerala"),
         "Lomilomi": lambda: update_profile(client, specialties=["Lomilomi"]),
         '"experience_years": 37': lambda: update_profile(client, experienceYears=37),
@@ -48,6 +51,12 @@ def store_name(client, name):
     update_profile(client, displayName=name)
     client.post("/memberships", {"spaId": str(SpaFactory().id)})
     enqueue_due_deliveries()
+
+
+def store_admin_log_entry(client, therapist, name):
+    update_profile(client, displayName=name)
+    staff_user = User.objects.create_superuser("staff@operator.example")
+    LogEntry.objects.log_actions(staff_user.id, [reload_record(therapist)], CHANGE)
 
 
 def store_alert(client, spa, **location):

@@ -1,12 +1,12 @@
 from typing import Any
 
 import psycopg
-import redis
-from django.conf import settings
 from django.core.management import call_command
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 from django.db import connection
 from psycopg import sql
+
+from core.health import is_redis_reachable
 
 
 class Command(BaseCommand):
@@ -17,10 +17,8 @@ class Command(BaseCommand):
         parser.add_argument("--reset", action="store_true", help="Drop the database first.")
 
     def handle(self, *args: Any, **options: Any) -> None:
-        try:
-            redis.Redis.from_url(settings.REDIS_URL, socket_connect_timeout=3).ping()
-        except redis.RedisError as error:
-            raise CommandError(f"Cannot reach Redis. Start it or set REDIS_URL. {error}") from None
+        if not is_redis_reachable():
+            raise CommandError("Cannot reach Redis. Start it or set REDIS_URL.")
         try:
             create_database(should_reset=options["reset"])
         except psycopg.Error as error:
