@@ -2,6 +2,7 @@ import {QueryStatus} from '@reduxjs/toolkit/query/react';
 import {createTransform, type PersistConfig} from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
+import type {ReviewPages} from '../api';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 import type {RootState} from './rootReducer';
 
@@ -20,6 +21,12 @@ const PERSISTED_ENDPOINTS = [
   'listMemberships',
 ];
 
+/** Bounds the stored size, however many pages have been loaded. */
+const keepFirstPage = ({pages, pageParams}: ReviewPages): ReviewPages => ({
+  pages: pages.slice(0, 1),
+  pageParams: pageParams.slice(0, 1),
+});
+
 /** Keeps the last successful result of each persisted query, even while a refetch fails. */
 const selectPersistedQueries = ({queries}: QueryCache): unknown => {
   const entries = Object.entries(queries).flatMap(([cacheKey, query]) => {
@@ -36,7 +43,10 @@ const selectPersistedQueries = ({queries}: QueryCache): unknown => {
         {
           endpointName,
           originalArgs,
-          data,
+          data:
+            endpointName === 'getReviewPages'
+              ? keepFirstPage(data as ReviewPages)
+              : data,
           fulfilledTimeStamp,
           status: QueryStatus.fulfilled,
         },

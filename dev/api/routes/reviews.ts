@@ -1,3 +1,33 @@
-import type {Routes} from '../route';
+import type {ListReviewsApiArg, ReviewPage} from '../../../src/api';
+import {RATINGS} from '../../../src/screens/reviews/ratings';
+import type {RouteRequest, Routes} from '../route';
 
-export const reviewRoutes: Routes = {};
+/** Smaller than the server's, so that a few records span several pages. */
+const REVIEW_PAGE_SIZE = 3;
+
+export const reviewRoutes: Routes = {
+  'GET /reviews': ({
+    records: {reviews},
+    params,
+  }: RouteRequest<unknown, ListReviewsApiArg>): ReviewPage => {
+    const filterReviews = (rating: number) =>
+      reviews.filter(review => review.rating === rating);
+    const matches = params.rating ? filterReviews(params.rating) : reviews;
+    // A cursor is the id of its page's first review.
+    const startIndex = params.cursor
+      ? matches.findIndex(({id}) => id === params.cursor)
+      : 0;
+    const endIndex = startIndex + REVIEW_PAGE_SIZE;
+    const ratingTotal = reviews.reduce((total, {rating}) => total + rating, 0);
+
+    return {
+      averageRating: reviews.length > 0 ? ratingTotal / reviews.length : null,
+      reviewCount: reviews.length,
+      ratingCounts: Object.fromEntries(
+        RATINGS.map(rating => [rating, filterReviews(rating).length]),
+      ),
+      results: matches.slice(startIndex, endIndex),
+      nextCursor: matches[endIndex]?.id ?? null,
+    };
+  },
+};
