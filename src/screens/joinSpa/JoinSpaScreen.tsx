@@ -33,6 +33,7 @@ export const JoinSpaScreen = () => {
   const spasQuery = useSearchSpasQuery({q: query});
   const membershipsQuery = useListMembershipsQuery();
   const approvedSpas = useAppSelector(selectApprovedSpas);
+  const isApproved = approvedSpas.length > 0;
   const refreshControl = useRefreshControl(
     () => Promise.all([spasQuery.refetch(), membershipsQuery.refetch()]),
     'onBrand',
@@ -93,10 +94,10 @@ export const JoinSpaScreen = () => {
             <HeaderPanel color="surface">
               <View style={styles.introduction}>
                 <AppText role="heading" variant="title">
-                  {t('title')}
+                  {t(isApproved ? 'memberTitle' : 'title')}
                 </AppText>
                 <AppText variant="label" color="textSecondary">
-                  {t('subtitle')}
+                  {t(isApproved ? 'memberSubtitle' : 'subtitle')}
                 </AppText>
               </View>
             </HeaderPanel>

@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ListHeading} from '../../components/ListHeading';
 import {useAppSelector} from '../../store/hooks';
 import {selectMemberships} from '../../store/selectors';
-import {CancelRequestButton} from './CancelRequestButton';
-import {RequestButton} from './RequestButton';
+import {MembershipAction} from './MembershipAction';
 import {SpaCard} from './SpaCard';
 
 /** The therapist's pending and rejected requests. */
@@ -23,11 +22,7 @@ export const RequestList = () => {
       <ListHeading title={t('requests')} />
       {requests.map(request => (
         <SpaCard key={request.id} spa={request.spa} status={request.status}>
-          {request.status === 'pending' ? (
-            <CancelRequestButton membership={request} />
-          ) : (
-            <RequestButton spa={request.spa} isRepeat />
-          )}
+          <MembershipAction membership={request} />
         </SpaCard>
       ))}
     </>
