@@ -1,7 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {advanceTime, pressButton} from '../../../dev/testing/app';
-import {launchWithWeek, pickTime} from '../../../dev/testing/availability';
+import {
+  buildWeek,
+  launchWithWeek,
+  pickTime,
+  pressDayToggle,
+} from '../../../dev/testing/availability';
 import {TRANSITION_DURATION_MS} from '../../theme';
 
 const submitRange = async () => {
@@ -107,8 +112,10 @@ describe('an edited range', () => {
 });
 
 describe('an overlap', () => {
+  let device;
+
   beforeEach(async () => {
-    const device = await launchWithWeek(['09:00-13:00']);
+    device = await launchWithWeek(['09:00-13:00']);
     await pressButton('Add hours on Monday');
     await pickTime(device, 'From', '12:00');
     await submitRange();
@@ -124,5 +131,27 @@ describe('an overlap', () => {
     await pressButton('Delete 12–2 PM on Monday');
 
     expect(screen.queryByText(/These times overlap/)).not.toBeOnTheScreen();
+  });
+
+  test('is not sent to the server', async () => {
+    await pressButton('Save');
+
+    expect(device.api.getRequests('PUT /availability')).toEqual([]);
+  });
+
+  test('makes Save name the day to fix', async () => {
+    await pressButton('Save');
+
+    expect(
+      screen.getByText('Fix the overlap on Monday to save.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('does not block a save once its day is off', async () => {
+    await pressDayToggle('Monday');
+
+    await pressButton('Save');
+
+    expect(device.api.records.availabilityDays).toEqual(buildWeek());
   });
 });
