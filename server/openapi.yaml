@@ -3,6 +3,67 @@ info:
   title: Vetiver API
   version: 1.0.0
 paths:
+  /activity:
+    get:
+      operationId: listActivity
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: '`nextCursor` of the previous page.'
+      tags:
+      - activity
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActivityPage'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /activity/read:
+    post:
+      operationId: markActivityRead
+      description: Mark an entry and all older ones as read.
+      tags:
+      - activity
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadMarkerRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
   /auth/code:
     post:
       operationId: sendSignInCode
@@ -204,6 +265,199 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: A refusal or a server error.
+  /availability/conflicts:
+    post:
+      operationId: listWeekConflicts
+      description: List the upcoming bookings outside these weekly hours. Nothing
+        is saved.
+      tags:
+      - conflicts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WeekInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingList'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /availability/overrides:
+    get:
+      operationId: listOverrides
+      description: List current and future overrides, earliest first.
+      tags:
+      - overrides
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AvailabilityOverrideList'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+    post:
+      operationId: createOverride
+      tags:
+      - overrides
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OverrideInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AvailabilityOverride'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /availability/overrides/{id}:
+    put:
+      operationId: replaceOverride
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - overrides
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OverrideInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AvailabilityOverride'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+    delete:
+      operationId: deleteOverride
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - overrides
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /availability/overrides/conflicts:
+    post:
+      operationId: listOverrideConflicts
+      description: List the upcoming bookings that this override would not cover.
+        Nothing is saved.
+      tags:
+      - conflicts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OverrideInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingList'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
   /bookings:
     get:
       operationId: listBookings
@@ -265,6 +519,84 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Booking'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /calendar-feed:
+    get:
+      operationId: getCalendarFeed
+      tags:
+      - calendar-feed
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+    put:
+      operationId: enableCalendarFeed
+      tags:
+      - calendar-feed
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+    delete:
+      operationId: revokeCalendarFeed
+      description: Disable the URL for good. Enabling the feed again creates another
+        URL.
+      tags:
+      - calendar-feed
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
           description: ''
         4XX:
           content:
@@ -506,6 +838,49 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /partner/available-slots:
+    get:
+      operationId: listAvailableSlots
+      description: List the future start times, in 15-minute steps, at which each
+        therapist is free.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: A date in the spa's time zone.
+        required: true
+      - in: query
+        name: duration_min
+        schema:
+          type: integer
+          maximum: 1440
+          minimum: 1
+        required: true
+      tags:
+      - partner
+      security:
+      - apiKeyAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SlotList'
+          description: ''
         4XX:
           content:
             application/json:
@@ -1266,6 +1641,119 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
           description: A refusal or a server error.
+  /work-summary:
+    get:
+      operationId: getWorkSummary
+      description: Total the served bookings of a period of up to 366 days.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: First service date.
+        required: true
+      - in: query
+        name: spaId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Last service date.
+        required: true
+      tags:
+      - work-summary
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkSummary'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+  /work-summary/export:
+    get:
+      operationId: exportWorkSummary
+      description: List the served bookings of a period as CSV, in UTF-8 with a byte
+        order mark.
+      parameters:
+      - in: query
+        name: decimal_separator
+        schema:
+          enum:
+          - .
+          - ','
+          type: string
+          default: .
+          minLength: 1
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: First service date.
+        required: true
+      - in: query
+        name: language
+        schema:
+          enum:
+          - en
+          - es
+          type: string
+          default: en
+          minLength: 1
+      - in: query
+        name: spaId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Last service date.
+        required: true
+      tags:
+      - work-summary
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+          description: A refusal or a server error.
 components:
   schemas:
     AccessToken:
@@ -1275,6 +1763,83 @@ components:
           type: string
       required:
       - accessToken
+    ActivityEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/ActivityType'
+        recordId:
+          type: string
+          format: uuid
+          description: The membership, booking or review.
+        spaName:
+          type: string
+        spaTimezone:
+          type: string
+        serviceName:
+          type: string
+          description: Empty for a membership.
+        startAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Set for a booking.
+        previousStartAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Set for a moved booking.
+        rating:
+          type: integer
+          nullable: true
+          description: Set for a review.
+        isRead:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - isRead
+      - previousStartAt
+      - rating
+      - recordId
+      - serviceName
+      - spaName
+      - spaTimezone
+      - startAt
+      - type
+    ActivityPage:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActivityEntry'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+      - unreadCount
+    ActivityType:
+      enum:
+      - membership_approved
+      - membership_rejected
+      - membership_removed
+      - booking_assigned
+      - booking_unassigned
+      - booking_moved
+      - booking_cancelled
+      - review_received
+      type: string
     Availability:
       type: object
       properties:
@@ -1304,6 +1869,39 @@ components:
       - dayOff
       - ranges
       - weekday
+    AvailabilityOverride:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+        ranges:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeRange'
+          description: Empty for time off. Otherwise the hours of a single date.
+          maxItems: 12
+        id:
+          type: string
+          format: uuid
+      required:
+      - endDate
+      - id
+      - ranges
+      - startDate
+    AvailabilityOverrideList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AvailabilityOverride'
+      required:
+      - results
     Booking:
       type: object
       properties:
@@ -1447,6 +2045,15 @@ components:
       - cancelled
       - no_show
       type: string
+    CalendarFeed:
+      type: object
+      properties:
+        url:
+          type: string
+          nullable: true
+          description: Null while the feed is off.
+      required:
+      - url
     CheckInCodeRequest:
       type: object
       properties:
@@ -1617,6 +2224,8 @@ components:
       - deletion_blocked
       - invalid_range
       - overlapping_ranges
+      - overlapping_override
+      - override_limit_exceeded
       - duplicate_request
       - membership_exists
       - active_bookings_exist
@@ -1633,6 +2242,11 @@ components:
       - booking_not_completed
       - sos_already_active
       - sos_closed
+      type: string
+    Language:
+      enum:
+      - en
+      - es
       type: string
     LiveEvent:
       type: object
@@ -1864,6 +2478,26 @@ components:
       - managers
       - name
       - timezone
+    OverrideInputRequest:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+        ranges:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeRangeRequest'
+          description: Empty for time off. Otherwise the hours of a single date.
+          maxItems: 12
+      required:
+      - endDate
+      - ranges
+      - startDate
     PartnerBooking:
       type: object
       properties:
@@ -2036,6 +2670,13 @@ components:
             minLength: 1
             maxLength: 40
           maxItems: 12
+        language:
+          allOf:
+          - $ref: '#/components/schemas/Language'
+          description: The language of SMS about late changes.
+        lateChangeSms:
+          type: boolean
+          description: Text changes to bookings within the next 24 hours.
     PublicProfile:
       type: object
       description: The part of a therapist's profile that spas see.
@@ -2064,6 +2705,26 @@ components:
       - id
       - photoUrl
       - specialties
+    ReadMarkerRequest:
+      type: object
+      properties:
+        newestEntryId:
+          type: string
+          format: uuid
+      required:
+      - newestEntryId
+    Revenue:
+      type: object
+      properties:
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,3})?$
+        currency:
+          type: string
+      required:
+      - amount
+      - currency
     Review:
       type: object
       properties:
@@ -2173,6 +2834,27 @@ components:
       - ageConfirmed
       - displayName
       - termsVersion
+    Slot:
+      type: object
+      properties:
+        therapistId:
+          type: string
+          format: uuid
+        startAt:
+          type: string
+          format: date-time
+      required:
+      - startAt
+      - therapistId
+    SlotList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Slot'
+      required:
+      - results
     SosAlert:
       type: object
       properties:
@@ -2407,6 +3089,10 @@ components:
           readOnly: true
         phone:
           type: string
+        language:
+          $ref: '#/components/schemas/Language'
+        lateChangeSms:
+          type: boolean
         ageConfirmedAt:
           type: string
           format: date-time
@@ -2430,6 +3116,8 @@ components:
       - displayName
       - experienceYears
       - id
+      - language
+      - lateChangeSms
       - phone
       - photoUrl
       - priorityStatus
@@ -2505,6 +3193,66 @@ components:
           minItems: 7
       required:
       - days
+    WorkGroup:
+      type: object
+      properties:
+        servedCount:
+          type: integer
+        servedMinutes:
+          type: integer
+        revenue:
+          type: array
+          items:
+            $ref: '#/components/schemas/Revenue'
+          description: The sum of booking prices per currency.
+        key:
+          type: string
+      required:
+      - key
+      - revenue
+      - servedCount
+      - servedMinutes
+    WorkSummary:
+      type: object
+      description: Checked-in and completed bookings. A group without any is omitted.
+      properties:
+        servedCount:
+          type: integer
+        servedMinutes:
+          type: integer
+        revenue:
+          type: array
+          items:
+            $ref: '#/components/schemas/Revenue'
+          description: The sum of booking prices per currency.
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkGroup'
+          description: Keyed by service date.
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkGroup'
+          description: Keyed by the first date of the month.
+        spas:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkGroup'
+          description: Keyed by spa id.
+        services:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkGroup'
+          description: Keyed by service name.
+      required:
+      - days
+      - months
+      - revenue
+      - servedCount
+      - servedMinutes
+      - services
+      - spas
   securitySchemes:
     apiKeyAuth:
       type: apiKey

@@ -40,6 +40,8 @@ export const buildTherapist = (
   specialties: [],
   photoUrl: null,
   activeSosId: null,
+  language: 'en',
+  lateChangeSms: false,
   ageConfirmedAt: '2027-01-01T00:00:00Z',
   termsVersion: '2027-01-08',
   priorityStatus: 'none',

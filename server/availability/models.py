@@ -1,3 +1,5 @@
+from datetime import date
+
 from django.db import models
 
 from core.models import BaseModel
@@ -18,3 +20,17 @@ class AvailabilityDay(BaseModel):
         constraints = [
             models.UniqueConstraint(name="one_row_per_weekday", fields=["therapist", "weekday"])
         ]
+
+
+class AvailabilityOverride(BaseModel):
+    """Hours that replace the weekly ones on some dates. Without ranges, it is time off."""
+
+    therapist = models.ForeignKey(
+        Therapist, on_delete=models.CASCADE, related_name="availability_overrides"
+    )
+    start_date = models.DateField()
+    end_date = models.DateField(help_text="Inclusive.")
+    ranges = models.JSONField(default=list, help_text="A sorted list of `TimeRange`.")
+
+    def includes_date(self, day: date) -> bool:
+        return self.start_date <= day <= self.end_date

@@ -4,7 +4,9 @@ from rest_framework import serializers
 from rest_framework.fields import empty
 
 from availability.models import WEEKDAYS
+from availability.selectors import get_earliest_current_date
 from availability.services import DayInput
+from core.fields import BoundedDateField
 from core.serializers import ResponseSerializer
 
 MAX_RANGES_PER_DAY = 12
@@ -48,3 +50,32 @@ class AvailabilityDaySerializer(ResponseSerializer, DayInputSerializer):
 
 class AvailabilitySerializer(ResponseSerializer):
     days = AvailabilityDaySerializer(many=True)
+
+
+class OverrideInputSerializer(serializers.Serializer):
+    start_date = BoundedDateField()
+    end_date = BoundedDateField(help_text="Inclusive.")
+    ranges = serializers.ListField(
+        child=TimeRangeSerializer(),
+        max_length=MAX_RANGES_PER_DAY,
+        help_text="Empty for time off. Otherwise the hours of a single date.",
+    )
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs["end_date"] < max(attrs["start_date"], get_earliest_current_date()):
+            raise serializers.ValidationError(
+                {"end_date": "Must not precede `startDate` or today."}
+            )
+        if attrs["ranges"] and attrs["start_date"] != attrs["end_date"]:
+            raise serializers.ValidationError(
+                {"ranges": "Requires `endDate` to equal `startDate`."}
+            )
+        return attrs
+
+
+class AvailabilityOverrideSerializer(ResponseSerializer, OverrideInputSerializer):
+    id = serializers.UUIDField()
+
+
+class AvailabilityOverrideListSerializer(ResponseSerializer):
+    results = AvailabilityOverrideSerializer(many=True)

@@ -1,30 +1,56 @@
 """Tells therapists how a spa's request changed a booking."""
 
+from datetime import datetime
+
+from activity.services import record_activity
+from bookings.late_changes import queue_late_change_sms
 from bookings.models import OPEN_STATUSES, Booking, BookingStatus
 from notifications.events import EventType, publish_event
+from spas.selectors import get_approved_memberships
 
 
 def publish_booking_change(*, previous: Booking | None, booking: Booking) -> None:
-    if previous and previous.therapist_id != booking.therapist_id:
-        was_open = previous.status in OPEN_STATUSES
-        publish_booking_event(
-            previous, EventType.BOOKING_UNASSIGNED if was_open else EventType.BOOKING_UPDATED
-        )
-        # For the new therapist, the booking is new.
-        previous = None
-    publish_booking_event(booking, _classify_change(previous, booking))
+    is_open = booking.status in OPEN_STATUSES
+    was_open = previous is not None and previous.status in OPEN_STATUSES
+
+    if previous is None or previous.therapist_id != booking.therapist_id:
+        if previous:
+            _publish_assignment(previous, EventType.BOOKING_UNASSIGNED)
+        _publish_assignment(booking, EventType.BOOKING_ASSIGNED)
+    elif was_open and booking.status == BookingStatus.CANCELLED:
+        _report_change(booking, EventType.BOOKING_CANCELLED)
+    elif is_open and previous.start_at != booking.start_at:
+        _report_change(booking, EventType.BOOKING_MOVED, previous.start_at)
+    else:
+        publish_booking_event(booking, EventType.BOOKING_UPDATED)
 
 
 def publish_booking_event(booking: Booking, event_type: EventType) -> None:
     publish_event(therapist_id=booking.therapist_id, event_type=event_type, record_id=booking.id)
 
 
-def _classify_change(previous: Booking | None, booking: Booking) -> EventType:
-    is_open = booking.status in OPEN_STATUSES
-    if previous is None:
-        return EventType.BOOKING_ASSIGNED if is_open else EventType.BOOKING_UPDATED
-    if previous.status in OPEN_STATUSES and booking.status == BookingStatus.CANCELLED:
-        return EventType.BOOKING_CANCELLED
-    if is_open and previous.start_at != booking.start_at:
-        return EventType.BOOKING_MOVED
-    return EventType.BOOKING_UPDATED
+def _publish_assignment(booking: Booking, event_type: EventType) -> None:
+    if booking.status in OPEN_STATUSES:
+        _report_change(booking, event_type)
+    else:
+        publish_booking_event(booking, EventType.BOOKING_UPDATED)
+
+
+def _report_change(
+    booking: Booking, event_type: EventType, previous_start_at: datetime | None = None
+) -> None:
+    """Report a change that the therapist must learn of even while the app is closed."""
+    # A checked-in booking stays open after its therapist was removed or deleted.
+    memberships = get_approved_memberships(therapist_id=booking.therapist_id)
+    if not memberships.filter(spa_id=booking.spa_id).exists():
+        return
+    record_activity(
+        therapist_id=booking.therapist_id,
+        spa_id=booking.spa_id,
+        event_type=event_type,
+        record_id=booking.id,
+        service_name=booking.service_name,
+        start_at=booking.start_at,
+        previous_start_at=previous_start_at,
+    )
+    queue_late_change_sms(booking, event_type, previous_start_at)

@@ -8,6 +8,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from bookings.events import publish_booking_change, publish_booking_event
+from bookings.late_changes import queue_late_change_sms
 from bookings.models import OPEN_STATUSES, Booking, BookingStatus, CheckInMethod
 from bookings.serializers import PartnerBookingSerializer
 from bookings.times import compute_booking_times
@@ -91,11 +92,14 @@ def check_in_booking(*, booking: Booking, method: CheckInMethod) -> None:
 
 def cancel_unserved_bookings(*, therapist_id: UUID, spa_id: UUID) -> None:
     """Cancel the pending and confirmed bookings at one spa. The caller holds the therapist lock."""
-    Booking.objects.filter(
+    bookings = Booking.objects.filter(
         therapist_id=therapist_id,
         spa_id=spa_id,
         status__in=[BookingStatus.PENDING, BookingStatus.CONFIRMED],
-    ).update(status=BookingStatus.CANCELLED)
+    )
+    for booking in bookings.select_related("spa", "therapist__user"):
+        queue_late_change_sms(booking, EventType.BOOKING_CANCELLED)
+    bookings.update(status=BookingStatus.CANCELLED)
 
 
 def complete_finished_bookings() -> None:

@@ -55,12 +55,14 @@ INSTALLED_APPS = [
     "accounts",
     "therapists",
     "spas",
+    "activity",
     "bookings",
     "memberships",
     "availability",
     "checkin",
     "reviews",
     "sos",
+    "reports",
     "profiles",
     "partners",
     "pages",
@@ -189,6 +191,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
+        "ActivityType": "activity.models.ACTIVITY_TYPES",
         "BookingStatus": "bookings.models.BookingStatus",
         "CheckInMethod": "bookings.models.CheckInMethod",
         "ClosedSosStatus": "sos.serializers.CLOSED_STATUSES",
@@ -248,6 +251,7 @@ CELERY_BEAT_SCHEDULE = {
         task_name: {"task": task_name, "schedule": crontab(minute=0)}
         for task_name in (
             "accounts.tasks.purge_expired_credentials",
+            "activity.tasks.purge_old_activity",
             "checkin.tasks.purge_expired_tokens",
             "core.tasks.purge_attempt_logs",
             "notifications.tasks.purge_old_deliveries",

@@ -12,6 +12,8 @@ urlpatterns = [
     path("", include("availability.urls")),
     path("", include("reviews.urls")),
     path("", include("sos.urls")),
+    path("", include("activity.urls")),
+    path("", include("reports.urls")),
     path("", include("therapists.urls")),
     path("", include("pages.urls")),
     path("", include("core.urls")),

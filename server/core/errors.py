@@ -48,6 +48,8 @@ class Reason(StrEnum):
     # Availability
     INVALID_RANGE = "invalid_range", 400
     OVERLAPPING_RANGES = "overlapping_ranges", 400
+    OVERLAPPING_OVERRIDE = "overlapping_override", 409
+    OVERRIDE_LIMIT_EXCEEDED = "override_limit_exceeded", 409
 
     # Memberships and bookings
     DUPLICATE_REQUEST = "duplicate_request", 409

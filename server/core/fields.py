@@ -1,7 +1,7 @@
 """Serializer fields that several apps share."""
 
 import unicodedata
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from typing import Any
 
@@ -15,6 +15,11 @@ MIN_YEAR = 2000
 MAX_YEAR = 2100
 
 
+def validate_year(value: date) -> None:
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise serializers.ValidationError(f"Expected a year from {MIN_YEAR} to {MAX_YEAR}.")
+
+
 class InstantField(serializers.DateTimeField):
     """An ISO 8601 instant. Input needs a UTC offset; output is formatted by the JSON renderer."""
 
@@ -24,9 +29,12 @@ class InstantField(serializers.DateTimeField):
     def enforce_timezone(self, value: datetime) -> datetime:
         if timezone.is_naive(value):
             raise serializers.ValidationError("Expected a UTC offset, as in 2027-03-01T14:00Z.")
-        if not MIN_YEAR <= value.year <= MAX_YEAR:
-            raise serializers.ValidationError(f"Expected a year from {MIN_YEAR} to {MAX_YEAR}.")
+        validate_year(value)
         return super().enforce_timezone(value)
+
+
+class BoundedDateField(serializers.DateField):
+    default_validators = [validate_year]
 
 
 class CodeField(serializers.CharField):

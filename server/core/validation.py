@@ -2,6 +2,7 @@ from typing import Any, TypeVar
 
 from django.db.models import Model, QuerySet
 from django_filters import FilterSet
+from djangorestframework_camel_case.util import underscoreize
 from rest_framework.exceptions import ValidationError
 from rest_framework.request import Request
 from rest_framework.serializers import Serializer
@@ -10,7 +11,16 @@ ModelT = TypeVar("ModelT", bound=Model)
 
 
 def validate_body(request: Request, serializer_class: type[Serializer]) -> dict[str, Any]:
-    serializer = serializer_class(data=request.data)
+    return _validate_data(request.data, serializer_class)
+
+
+def validate_query(request: Request, serializer_class: type[Serializer]) -> dict[str, Any]:
+    """Return the validated query parameters of a route that does not use them as filters."""
+    return _validate_data(underscoreize(request.query_params.dict()), serializer_class)
+
+
+def _validate_data(data: Any, serializer_class: type[Serializer]) -> dict[str, Any]:
+    serializer = serializer_class(data=data)
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)
 

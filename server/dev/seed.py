@@ -14,6 +14,7 @@ from availability.models import WEEKDAYS
 from availability.ranges import TimeRange
 from availability.services import DayInput, replace_week
 from bookings.models import Booking, BookingStatus, CheckInMethod
+from bookings.services import update_booking
 from bookings.times import compute_booking_times
 from dev import sample_data
 from dev.sample_bookings import create_sample_booking
@@ -59,6 +60,7 @@ def seed_database(*, preferred_timezone: str) -> None:
     _backfill_check_ins(approved_therapist)
     _seed_profile(approved_therapist)
     _seed_reviews(approved_therapist)
+    _seed_activity(membership)
 
 
 def select_midday_timezone(preferred_timezone: str) -> str:
@@ -107,6 +109,7 @@ def _seed_therapist(phone: str, display_name: str) -> Therapist:
     )
     therapist.bookings.all().delete()
     therapist.memberships.all().delete()
+    therapist.activities.all().delete()
     return therapist
 
 
@@ -180,3 +183,15 @@ def _seed_reviews(therapist: Therapist) -> None:
     for booking, (rating, comment) in zip(bookings[1::2], cycle(sample_data.REVIEWS)):
         review = create_review(booking=booking, rating=rating, comment=comment)
         therapist.reviews.filter(id=review.id).update(created_at=booking.end_at)
+
+
+def _seed_activity(membership: Membership) -> None:
+    """Replace the entries that seeding produced with those of a few recent changes."""
+    therapist = membership.therapist
+    newest_review_entry = therapist.activities.filter(rating__isnull=False).earliest("created_at")
+    therapist.activities.exclude(id=newest_review_entry.id).delete()
+    moved_booking, cancelled_booking = therapist.bookings.filter(
+        status=BookingStatus.CONFIRMED, start_at__gt=timezone.now() + timedelta(days=2)
+    ).order_by("start_at")[:2]
+    update_booking(booking=cancelled_booking, status=BookingStatus.CANCELLED)
+    update_booking(booking=moved_booking, start_at=moved_booking.start_at + timedelta(minutes=15))

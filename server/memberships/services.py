@@ -3,10 +3,11 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from activity.services import record_activity
 from bookings.selectors import get_active_bookings
 from bookings.services import cancel_unserved_bookings
 from core.errors import ApiError, Reason
-from notifications.events import EventType, publish_event
+from notifications.events import EventType
 from spas.messaging import WebhookType, queue_manager_email, queue_webhook
 from spas.models import Membership, MembershipStatus, Spa
 from therapists.services import lock_therapist
@@ -57,8 +58,9 @@ def decide_membership(*, membership: Membership, status: str) -> None:
             f"`status` cannot change from {membership.status} to {status}.",
         )
     _set_status(membership, status)
-    publish_event(
+    record_activity(
         therapist_id=membership.therapist_id,
+        spa_id=membership.spa_id,
         event_type=EVENT_TYPE_BY_DECISION[status],
         record_id=membership.id,
     )

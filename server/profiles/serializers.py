@@ -13,6 +13,7 @@ from therapists.models import (
     MAX_NAME_LENGTH,
     MAX_SPECIALTY_COUNT,
     MAX_SPECIALTY_LENGTH,
+    Language,
     PriorityStatus,
     Therapist,
 )
@@ -34,6 +35,8 @@ class TherapistSerializer(PublicProfileSerializer):
     """A therapist's own profile."""
 
     phone = serializers.CharField(source="user.phone")
+    language = serializers.ChoiceField(Language.choices)
+    late_change_sms = serializers.BooleanField()
     age_confirmed_at = InstantField()
     terms_version = serializers.CharField()
     priority_status = serializers.ChoiceField(PriorityStatus.choices)
@@ -55,6 +58,12 @@ class ProfileUpdateSerializer(serializers.Serializer):
         child=SingleLineField(max_length=MAX_SPECIALTY_LENGTH),
         max_length=MAX_SPECIALTY_COUNT,
         required=False,
+    )
+    language = serializers.ChoiceField(
+        Language.choices, required=False, help_text="The language of SMS about late changes."
+    )
+    late_change_sms = serializers.BooleanField(
+        required=False, help_text="Text changes to bookings within the next 24 hours."
     )
 
     def validate_specialties(self, specialties: list[str]) -> list[str]:

@@ -9,6 +9,7 @@ from core.errors import ApiError, Reason
 from memberships.services import end_membership
 from notifications.models import Delivery
 from profiles.selectors import get_deletion_blockers
+from reports.services import revoke_calendar_feed
 from spas.messaging import WebhookType, queue_webhook
 from therapists.models import Therapist
 from therapists.services import erase_profile, lock_therapist
@@ -47,7 +48,10 @@ def _erase_records(therapist: Therapist) -> None:
     Delivery.objects.filter(therapist_id=therapist.pk).delete()
     therapist.sos_alerts.update(lat=None, lng=None, room="")
     therapist.availability_days.all().delete()
+    therapist.availability_overrides.all().delete()
+    therapist.activities.all().delete()
     therapist.check_in_tokens.all().delete()
+    revoke_calendar_feed(therapist_id=therapist.pk)
     therapist.reviews.update(therapist=None, booking=None)
     _erase_admin_log_entries(therapist)
 

@@ -1,9 +1,10 @@
 from django.db import transaction
 
+from activity.services import record_activity
 from bookings.models import Booking, BookingStatus
 from core.errors import ApiError, Reason
 from core.redaction import redact_contact_details
-from notifications.events import EventType, publish_event
+from notifications.events import EventType
 from reviews.models import Review
 from therapists.services import lock_therapist
 
@@ -24,7 +25,12 @@ def create_review(*, booking: Booking, rating: int, comment: str = "") -> Review
         rating=rating,
         comment=redact_contact_details(comment, country_code=booking.spa.country_code),
     )
-    publish_event(
-        therapist_id=therapist.pk, event_type=EventType.REVIEW_RECEIVED, record_id=review.id
+    record_activity(
+        therapist_id=therapist.pk,
+        spa_id=booking.spa_id,
+        event_type=EventType.REVIEW_RECEIVED,
+        record_id=review.id,
+        service_name=review.service_name,
+        rating=rating,
     )
     return review

@@ -20,6 +20,11 @@ class PriorityStatus(models.TextChoices):
     REFUND_PENDING = "refund_pending"
 
 
+class Language(models.TextChoices):
+    ENGLISH = "en"
+    SPANISH = "es"
+
+
 class Therapist(models.Model):
     user = models.OneToOneField(
         User, primary_key=True, on_delete=models.PROTECT, related_name="therapist"
@@ -31,6 +36,8 @@ class Therapist(models.Model):
         models.CharField(max_length=MAX_SPECIALTY_LENGTH), default=list, blank=True
     )
     photo_id = models.UUIDField(null=True, blank=True, editable=False)
+    language = models.CharField(max_length=8, choices=Language, default=Language.ENGLISH)
+    late_change_sms = models.BooleanField("late changes by SMS", default=False)
     age_confirmed_at = models.DateTimeField()
     terms_version = models.CharField(max_length=32)
     priority_status = models.CharField(

@@ -11,7 +11,7 @@ from accounts.models import User
 from accounts.services import lock_user
 from core.errors import ApiError, Reason
 from notifications.events import EventType, publish_event
-from therapists.models import PriorityStatus, Therapist, get_photo_path
+from therapists.models import Language, PriorityStatus, Therapist, get_photo_path
 
 
 @transaction.atomic
@@ -95,6 +95,8 @@ def erase_profile(*, therapist: Therapist) -> None:
         bio="",
         experience_years=0,
         specialties=[],
+        language=Language.ENGLISH,
+        late_change_sms=False,
         priority_status=PriorityStatus.NONE,
         deleted_at=timezone.now(),
     )

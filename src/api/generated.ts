@@ -1,8 +1,12 @@
 import {baseApi as api} from './baseApi';
 export const addTagTypes = [
+  'activity',
   'auth',
   'availability',
+  'conflicts',
+  'overrides',
   'bookings',
+  'calendar-feed',
   'checkin',
   'config',
   'deletion-blockers',
@@ -13,6 +17,7 @@ export const addTagTypes = [
   'spas',
   'therapists',
   'deletion',
+  'work-summary',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -20,6 +25,26 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: build => ({
+      listActivity: build.query<ListActivityApiResponse, ListActivityApiArg>({
+        query: queryArg => ({
+          url: `/activity`,
+          params: {
+            cursor: queryArg,
+          },
+        }),
+        providesTags: ['activity'],
+      }),
+      markActivityRead: build.mutation<
+        MarkActivityReadApiResponse,
+        MarkActivityReadApiArg
+      >({
+        query: queryArg => ({
+          url: `/activity/read`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['activity'],
+      }),
       sendSignInCode: build.mutation<
         SendSignInCodeApiResponse,
         SendSignInCodeApiArg
@@ -85,6 +110,66 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['availability'],
       }),
+      listWeekConflicts: build.mutation<
+        ListWeekConflictsApiResponse,
+        ListWeekConflictsApiArg
+      >({
+        query: queryArg => ({
+          url: `/availability/conflicts`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['conflicts'],
+      }),
+      listOverrides: build.query<ListOverridesApiResponse, ListOverridesApiArg>(
+        {
+          query: () => ({url: `/availability/overrides`}),
+          providesTags: ['overrides'],
+        },
+      ),
+      createOverride: build.mutation<
+        CreateOverrideApiResponse,
+        CreateOverrideApiArg
+      >({
+        query: queryArg => ({
+          url: `/availability/overrides`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['overrides'],
+      }),
+      replaceOverride: build.mutation<
+        ReplaceOverrideApiResponse,
+        ReplaceOverrideApiArg
+      >({
+        query: queryArg => ({
+          url: `/availability/overrides/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.overrideInputRequest,
+        }),
+        invalidatesTags: ['overrides'],
+      }),
+      deleteOverride: build.mutation<
+        DeleteOverrideApiResponse,
+        DeleteOverrideApiArg
+      >({
+        query: queryArg => ({
+          url: `/availability/overrides/${encodeURIComponent(String(queryArg))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['overrides'],
+      }),
+      listOverrideConflicts: build.mutation<
+        ListOverrideConflictsApiResponse,
+        ListOverrideConflictsApiArg
+      >({
+        query: queryArg => ({
+          url: `/availability/overrides/conflicts`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['conflicts'],
+      }),
       listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
         query: queryArg => ({
           url: `/bookings`,
@@ -100,6 +185,27 @@ const injectedRtkApi = api
           url: `/bookings/${encodeURIComponent(String(queryArg))}`,
         }),
         providesTags: ['bookings'],
+      }),
+      getCalendarFeed: build.query<
+        GetCalendarFeedApiResponse,
+        GetCalendarFeedApiArg
+      >({
+        query: () => ({url: `/calendar-feed`}),
+        providesTags: ['calendar-feed'],
+      }),
+      enableCalendarFeed: build.mutation<
+        EnableCalendarFeedApiResponse,
+        EnableCalendarFeedApiArg
+      >({
+        query: () => ({url: `/calendar-feed`, method: 'PUT'}),
+        invalidatesTags: ['calendar-feed'],
+      }),
+      revokeCalendarFeed: build.mutation<
+        RevokeCalendarFeedApiResponse,
+        RevokeCalendarFeedApiArg
+      >({
+        query: () => ({url: `/calendar-feed`, method: 'DELETE'}),
+        invalidatesTags: ['calendar-feed'],
       }),
       checkInByCode: build.mutation<
         CheckInByCodeApiResponse,
@@ -263,10 +369,45 @@ const injectedRtkApi = api
         query: () => ({url: `/therapists/me/photo`, method: 'DELETE'}),
         invalidatesTags: ['therapists'],
       }),
+      getWorkSummary: build.query<
+        GetWorkSummaryApiResponse,
+        GetWorkSummaryApiArg
+      >({
+        query: queryArg => ({
+          url: `/work-summary`,
+          params: {
+            from: queryArg['from'],
+            spaId: queryArg.spaId,
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ['work-summary'],
+      }),
+      exportWorkSummary: build.query<
+        ExportWorkSummaryApiResponse,
+        ExportWorkSummaryApiArg
+      >({
+        query: queryArg => ({
+          url: `/work-summary/export`,
+          params: {
+            decimal_separator: queryArg.decimalSeparator,
+            from: queryArg['from'],
+            language: queryArg.language,
+            spaId: queryArg.spaId,
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ['work-summary'],
+      }),
     }),
     overrideExisting: false,
   });
 export {injectedRtkApi as generatedApi};
+export type ListActivityApiResponse = /** status 200  */ ActivityPage;
+export type ListActivityApiArg =
+  /** `nextCursor` of the previous page. */ string | undefined;
+export type MarkActivityReadApiResponse = unknown;
+export type MarkActivityReadApiArg = ReadMarkerRequest;
 export type SendSignInCodeApiResponse = /** status 200  */ SentCode;
 export type SendSignInCodeApiArg = PhoneRequest;
 export type RefreshAccessTokenApiResponse = /** status 200  */ AccessToken;
@@ -281,6 +422,23 @@ export type GetAvailabilityApiResponse = /** status 200  */ Availability;
 export type GetAvailabilityApiArg = void;
 export type ReplaceAvailabilityApiResponse = /** status 200  */ Availability;
 export type ReplaceAvailabilityApiArg = WeekInputRequest;
+export type ListWeekConflictsApiResponse = /** status 200  */ BookingList;
+export type ListWeekConflictsApiArg = WeekInputRequest;
+export type ListOverridesApiResponse =
+  /** status 200  */ AvailabilityOverrideList;
+export type ListOverridesApiArg = void;
+export type CreateOverrideApiResponse = /** status 201  */ AvailabilityOverride;
+export type CreateOverrideApiArg = OverrideInputRequest;
+export type ReplaceOverrideApiResponse =
+  /** status 200  */ AvailabilityOverride;
+export type ReplaceOverrideApiArg = {
+  id: string;
+  overrideInputRequest: OverrideInputRequest;
+};
+export type DeleteOverrideApiResponse = unknown;
+export type DeleteOverrideApiArg = string;
+export type ListOverrideConflictsApiResponse = /** status 200  */ BookingList;
+export type ListOverrideConflictsApiArg = OverrideInputRequest;
 export type ListBookingsApiResponse = /** status 200  */ BookingList;
 export type ListBookingsApiArg = {
   /** First service date. */
@@ -290,6 +448,12 @@ export type ListBookingsApiArg = {
 };
 export type GetBookingApiResponse = /** status 200  */ Booking;
 export type GetBookingApiArg = string;
+export type GetCalendarFeedApiResponse = /** status 200  */ CalendarFeed;
+export type GetCalendarFeedApiArg = void;
+export type EnableCalendarFeedApiResponse = /** status 200  */ CalendarFeed;
+export type EnableCalendarFeedApiArg = void;
+export type RevokeCalendarFeedApiResponse = /** status 200  */ CalendarFeed;
+export type RevokeCalendarFeedApiArg = void;
 export type CheckInByCodeApiResponse = /** status 200  */ Booking;
 export type CheckInByCodeApiArg = CheckInCodeRequest;
 export type IssueCheckInTokenApiResponse = /** status 200  */ CheckInToken;
@@ -346,8 +510,55 @@ export type ReplacePhotoApiResponse = /** status 200  */ Therapist;
 export type ReplacePhotoApiArg = PhotoUploadRequest;
 export type RemovePhotoApiResponse = /** status 200  */ Therapist;
 export type RemovePhotoApiArg = void;
-export type SentCode = {
-  resendAfterSec: number;
+export type GetWorkSummaryApiResponse = /** status 200  */ WorkSummary;
+export type GetWorkSummaryApiArg = {
+  /** First service date. */
+  from: string;
+  spaId?: string;
+  /** Last service date. */
+  to: string;
+};
+export type ExportWorkSummaryApiResponse = /** status 200  */ string;
+export type ExportWorkSummaryApiArg = {
+  decimalSeparator?: '.' | ',';
+  /** First service date. */
+  from: string;
+  language?: 'en' | 'es';
+  spaId?: string;
+  /** Last service date. */
+  to: string;
+};
+export type ActivityType =
+  | 'membership_approved'
+  | 'membership_rejected'
+  | 'membership_removed'
+  | 'booking_assigned'
+  | 'booking_unassigned'
+  | 'booking_moved'
+  | 'booking_cancelled'
+  | 'review_received';
+export type ActivityEntry = {
+  id: string;
+  type: ActivityType;
+  /** The membership, booking or review. */
+  recordId: string;
+  spaName: string;
+  spaTimezone: string;
+  /** Empty for a membership. */
+  serviceName: string;
+  /** Set for a booking. */
+  startAt: string | null;
+  /** Set for a moved booking. */
+  previousStartAt: string | null;
+  /** Set for a review. */
+  rating: number | null;
+  isRead: boolean;
+  createdAt: string;
+};
+export type ActivityPage = {
+  unreadCount: number;
+  results: ActivityEntry[];
+  nextCursor: string | null;
 };
 export type ErrorReason =
   | 'invalid_input'
@@ -378,6 +589,8 @@ export type ErrorReason =
   | 'deletion_blocked'
   | 'invalid_range'
   | 'overlapping_ranges'
+  | 'overlapping_override'
+  | 'override_limit_exceeded'
   | 'duplicate_request'
   | 'membership_exists'
   | 'active_bookings_exist'
@@ -401,6 +614,12 @@ export type ErrorBody = {
     [key: string]: string[];
   };
   retryAfterSec?: number;
+};
+export type ReadMarkerRequest = {
+  newestEntryId: string;
+};
+export type SentCode = {
+  resendAfterSec: number;
 };
 export type PhoneRequest = {
   phone: string;
@@ -475,6 +694,28 @@ export type Booking = {
 };
 export type BookingList = {
   results: Booking[];
+};
+export type AvailabilityOverride = {
+  startDate: string;
+  /** Inclusive. */
+  endDate: string;
+  /** Empty for time off. Otherwise the hours of a single date. */
+  ranges: TimeRange[];
+  id: string;
+};
+export type AvailabilityOverrideList = {
+  results: AvailabilityOverride[];
+};
+export type OverrideInputRequest = {
+  startDate: string;
+  /** Inclusive. */
+  endDate: string;
+  /** Empty for time off. Otherwise the hours of a single date. */
+  ranges: TimeRangeRequest[];
+};
+export type CalendarFeed = {
+  /** Null while the feed is off. */
+  url: string | null;
 };
 export type CheckInCodeRequest = {
   code: string;
@@ -599,6 +840,7 @@ export type SpaPage = {
   results: Spa[];
   nextCursor: string | null;
 };
+export type Language = 'en' | 'es';
 export type PriorityStatus =
   'none' | 'active' | 'payment_pending' | 'refund_pending';
 export type Therapist = {
@@ -609,6 +851,8 @@ export type Therapist = {
   specialties: string[];
   photoUrl: string | null;
   phone: string;
+  language: Language;
+  lateChangeSms: boolean;
   ageConfirmedAt: string;
   termsVersion: string;
   priorityStatus: PriorityStatus;
@@ -625,12 +869,43 @@ export type ProfileUpdateRequest = {
   bio?: string;
   experienceYears?: number;
   specialties?: string[];
+  /** The language of SMS about late changes. */
+  language?: Language;
+  /** Text changes to bookings within the next 24 hours. */
+  lateChangeSms?: boolean;
 };
 export type PhotoUploadRequest = {
   /** JPEG, PNG or WebP, up to 10 MB and 50 megapixels. */
   photo: Blob;
 };
+export type Revenue = {
+  amount: string;
+  currency: string;
+};
+export type WorkGroup = {
+  servedCount: number;
+  servedMinutes: number;
+  /** The sum of booking prices per currency. */
+  revenue: Revenue[];
+  key: string;
+};
+export type WorkSummary = {
+  servedCount: number;
+  servedMinutes: number;
+  /** The sum of booking prices per currency. */
+  revenue: Revenue[];
+  /** Keyed by service date. */
+  days: WorkGroup[];
+  /** Keyed by the first date of the month. */
+  months: WorkGroup[];
+  /** Keyed by spa id. */
+  spas: WorkGroup[];
+  /** Keyed by service name. */
+  services: WorkGroup[];
+};
 export const {
+  useListActivityQuery,
+  useMarkActivityReadMutation,
   useSendSignInCodeMutation,
   useRefreshAccessTokenMutation,
   useResendSignInCodeMutation,
@@ -638,8 +913,17 @@ export const {
   useVerifySignInCodeMutation,
   useGetAvailabilityQuery,
   useReplaceAvailabilityMutation,
+  useListWeekConflictsMutation,
+  useListOverridesQuery,
+  useCreateOverrideMutation,
+  useReplaceOverrideMutation,
+  useDeleteOverrideMutation,
+  useListOverrideConflictsMutation,
   useListBookingsQuery,
   useGetBookingQuery,
+  useGetCalendarFeedQuery,
+  useEnableCalendarFeedMutation,
+  useRevokeCalendarFeedMutation,
   useCheckInByCodeMutation,
   useIssueCheckInTokenMutation,
   useGetConfigQuery,
@@ -659,4 +943,6 @@ export const {
   useDeleteAccountMutation,
   useReplacePhotoMutation,
   useRemovePhotoMutation,
+  useGetWorkSummaryQuery,
+  useExportWorkSummaryQuery,
 } = injectedRtkApi;

@@ -1,0 +1,56 @@
+import csv
+import re
+from io import StringIO
+
+from django.db.models import QuerySet
+
+from bookings.models import Booking
+from core.fields import MoneyField
+from therapists.models import Language
+
+HEADERS: dict[str, list[str]] = {
+    Language.ENGLISH: ["Date", "Time", "Spa", "Service", "Minutes", "Booking price", "Currency"],
+    Language.SPANISH: [
+        "Fecha",
+        "Hora",
+        "Spa",
+        "Servicio",
+        "Minutos",
+        "Precio de la reserva",
+        "Moneda",
+    ],
+}
+
+# Text that a spreadsheet would evaluate as a formula, or convert to a number or a date.
+CONVERTIBLE_TEXT_PATTERN = re.compile(r"[=+\-@].*|[\d\s.,:/%eE+-]+", re.DOTALL)
+
+
+def render_bookings_csv(
+    bookings: QuerySet[Booking], *, language: str, decimal_separator: str
+) -> bytes:
+    """Return one row per booking, without the client."""
+    output = StringIO()
+    # Where the decimal separator is a comma, spreadsheets split columns at semicolons.
+    delimiter = ";" if decimal_separator == "," else ","
+    # Quoting every cell keeps it whole in a spreadsheet that also splits at the other delimiter.
+    writer = csv.writer(output, delimiter=delimiter, quoting=csv.QUOTE_ALL)
+    writer.writerow(HEADERS[language])
+    money_field = MoneyField()
+    for booking in bookings.prefetch_related("spa").order_by("start_at"):
+        writer.writerow(
+            [
+                booking.service_date,
+                f"{booking.start_at.astimezone(booking.spa.zone_info):%H:%M}",
+                _escape_text(booking.spa.name),
+                _escape_text(booking.service_name),
+                booking.duration_min,
+                money_field.to_representation(booking.price_amount).replace(".", decimal_separator),
+                booking.currency,
+            ]
+        )
+    # Excel reads a file as UTF-8 only if it starts with a byte order mark.
+    return output.getvalue().encode("utf-8-sig")
+
+
+def _escape_text(text: str) -> str:
+    return f"'{text}" if CONVERTIBLE_TEXT_PATTERN.fullmatch(text) else text
