@@ -1,10 +1,11 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText} from '../../src/components/AppText';
 import {IconButton} from '../../src/components/IconButton';
 import {useStyles} from '../../src/context/AppThemeProvider';
-import {cardShadow, radii, spacing, type Theme} from '../../src/theme';
+import {cardShadow, radii, sizes, spacing, type Theme} from '../../src/theme';
 import {ControlPanel} from './ControlPanel';
 import type {StandIn} from './createStandIn';
 
@@ -16,6 +17,7 @@ interface ControlOverlayProps {
 export const ControlOverlay = ({standIn}: ControlOverlayProps) => {
   const {api} = standIn;
   const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
   const [signInCode, setSignInCode] = useState<string | null>(null);
 
@@ -32,7 +34,7 @@ export const ControlOverlay = ({standIn}: ControlOverlayProps) => {
       <ControlPanel standIn={standIn} onClose={() => setIsOpen(false)} />
     </View>
   ) : (
-    <View style={styles.tab}>
+    <View style={[styles.tab, {top: insets.top + sizes.topBar + spacing.sm}]}>
       <IconButton
         icon="tune-variant"
         label="Open stand-in controls"
@@ -52,7 +54,6 @@ const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     tab: {
       position: 'absolute',
-      top: '14%',
       right: 0,
       flexDirection: 'row',
       alignItems: 'center',

@@ -8,6 +8,7 @@ import {
   launchApp,
   pressButton,
 } from '../../dev/testing/app';
+import {createLockedDevice, enterPin, PIN} from '../../dev/testing/appLock';
 import {pressNotification} from '../../dev/testing/liveUpdates';
 
 const BOOKING_URL = 'vetiver://bookings/booking-1';
@@ -84,4 +85,23 @@ test('a link is ignored before sign-in', async () => {
   await pressNotification(services, BOOKING_URL);
 
   expect(screen.getByLabelText('Mobile number')).toBeOnTheScreen();
+});
+
+describe('behind App Lock, a pressed notification', () => {
+  beforeEach(async () => {
+    const {services} = await launchApp(
+      await createLockedDevice(device.api.records),
+    );
+    await pressNotification(services, BOOKING_URL);
+  });
+
+  test('shows no booking before the PIN is entered', () => {
+    expect(queryDetailHeading()).not.toBeOnTheScreen();
+  });
+
+  test('opens its booking after the PIN is entered', async () => {
+    await enterPin(PIN);
+
+    expect(queryDetailHeading()).toBeOnTheScreen();
+  });
 });

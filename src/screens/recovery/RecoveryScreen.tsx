@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -8,6 +9,7 @@ import {StatusMessage} from '../../components/StatusMessage';
 import {TopBar} from '../../components/TopBar';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useOpenLegalPage} from '../../hooks/useOpenLegalPage';
+import {radii, spacing} from '../../theme';
 import {SosBanner} from '../sos/SosBanner';
 import {SosButton} from '../sos/SosButton';
 
@@ -29,7 +31,7 @@ export const RecoveryScreen = ({
       <TopBar>{isSosAvailable && <SosButton />}</TopBar>
       {isSosAvailable && <SosBanner />}
       <ScrollContent>
-        <Card>
+        <Card style={styles.card}>
           <StatusMessage
             icon="refresh"
             tone="warning"
@@ -47,3 +49,7 @@ export const RecoveryScreen = ({
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  card: {marginTop: spacing.xl, borderRadius: radii.largeCard},
+});
