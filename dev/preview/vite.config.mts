@@ -2,7 +2,7 @@ import {resolve} from 'node:path';
 
 import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
-import {defineConfig, type Plugin} from 'vite';
+import {createLogger, defineConfig, type Plugin} from 'vite';
 
 const SERVER_URL = process.env.PUBLIC_URL ?? 'http://127.0.0.1:8000';
 
@@ -45,6 +45,15 @@ const compileWorklets = (): Plugin => ({
   },
 });
 
+// A closing page resets its /events socket, which the proxy would log as an error.
+const logger = createLogger();
+const logError = logger.error;
+logger.error = (message, options) => {
+  if (!/ws proxy.*(ECONNRESET|EPIPE)/s.test(message)) {
+    logError(message, options);
+  }
+};
+
 export default defineConfig(({mode}) => ({
   plugins: [react(), compileWorklets()],
   define: {global: 'globalThis', __DEV__: mode === 'development'},
@@ -72,6 +81,7 @@ export default defineConfig(({mode}) => ({
   },
   cacheDir: '../../build/vite-cache',
   clearScreen: false,
+  customLogger: logger,
   server: {
     strictPort: true,
     proxy: {
