@@ -1,4 +1,5 @@
 import {screen, userEvent} from '@testing-library/react-native';
+import {millisecondsInMinute} from 'date-fns/constants';
 
 import {
   createPinSalt,
@@ -12,7 +13,9 @@ import {
   createSignedInDevice,
   pressButton,
   pressControl,
+  setAppState,
   settleApp,
+  shiftClock,
 } from './app';
 
 export const PIN = '2580';
@@ -62,4 +65,11 @@ export const queryLockScreen = () =>
 export const openLockSettings = async () => {
   await pressControl('tab', 'Profile');
   await pressButton(/^App Lock/);
+};
+
+/** Leaves the app and returns to it after `durationMinutes`. */
+export const backgroundApp = async (durationMinutes: number) => {
+  await setAppState('background');
+  await shiftClock(durationMinutes * millisecondsInMinute);
+  await setAppState('active');
 };

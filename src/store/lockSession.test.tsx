@@ -16,6 +16,8 @@ import {
   PIN,
   queryLockScreen,
 } from '../../dev/testing/appLock';
+import {api} from '../api';
+import {createAppStore} from './createAppStore';
 import {readLockRecord} from './lockRecord';
 
 let device;
@@ -73,6 +75,16 @@ test('a 401 replaces the Lock screen with sign-in', async () => {
   await setAppState('active');
 
   expect(screen.getByText('Sign in or join')).toBeOnTheScreen();
+});
+
+test('deleting the account erases the PIN', async () => {
+  const {store} = createAppStore(device.services);
+  await settleApp();
+
+  store.dispatch(api.endpoints.deleteAccount.initiate());
+  await settleApp();
+
+  expect(await readStoredRecord()).toBeNull();
 });
 
 describe('Forgot PIN', () => {

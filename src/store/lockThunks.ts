@@ -35,7 +35,7 @@ const requireTherapistId = (state: RootState): string => {
 
 export const loadLock =
   (): AppThunk =>
-  async (dispatch, getState, {services: {keystore}}) => {
+  async (dispatch, getState, {services: {crashReporter, keystore}}) => {
     const therapistId = selectTherapistId(getState());
     const [result] = await Promise.allSettled([
       therapistId ? readLockRecord(keystore, therapistId) : null,
@@ -46,6 +46,7 @@ export const loadLock =
     }
     if (result.status === 'rejected') {
       dispatch(lockLoadFailed());
+      crashReporter.recordError(result.reason);
     } else if (result.value === null) {
       dispatch(lockDisabled());
     } else {

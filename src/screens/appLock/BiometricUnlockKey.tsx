@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../context/ServicesProvider';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {appUnlocked, selectIsAppActive} from '../../store/lockSlice';
+import {selectIsSosSheetOpen} from '../../store/sosSheetSlice';
 import {SENSOR_ICONS, useBiometricSensor} from './biometricSensor';
 import {KeypadKey} from './KeypadKey';
 
@@ -14,7 +15,7 @@ export const BiometricUnlockKey = () => {
   const dispatch = useAppDispatch();
   const sensor = useBiometricSensor();
   const isAppActive = useAppSelector(selectIsAppActive);
-  const isSosSheetOpen = useAppSelector(state => state.sosSheet.isOpen);
+  const isSosSheetOpen = useAppSelector(selectIsSosSheetOpen);
   const hasPromptedRef = useRef(false);
   const canPrompt = sensor !== null && isAppActive && !isSosSheetOpen;
 

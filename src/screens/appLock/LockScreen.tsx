@@ -13,6 +13,7 @@ import {
   selectIsBiometricsEnabled,
   selectLockStatus,
 } from '../../store/lockSlice';
+import {selectIsSosSheetOpen, sosSheetClosed} from '../../store/sosSheetSlice';
 import {sizes, spacing} from '../../theme';
 import {SosBanner} from '../sos/SosBanner';
 import {SosButton} from '../sos/SosButton';
@@ -30,9 +31,12 @@ export const LockScreen = () => {
   const {iconSize} = usePinMetrics();
   const hasLoadFailed = useAppSelector(selectLockStatus) === 'loadFailed';
   const isBiometricsEnabled = useAppSelector(selectIsBiometricsEnabled);
+  const isSosSheetOpen = useAppSelector(selectIsSosSheetOpen);
 
-  // Back must not reach the hidden screens.
-  useBackButton(() => BackHandler.exitApp());
+  // Keeps Back from the hidden screens. It also overrides an SOS sheet that was already open.
+  useBackButton(() =>
+    isSosSheetOpen ? dispatch(sosSheetClosed()) : BackHandler.exitApp(),
+  );
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -9,6 +9,7 @@ import {
   setAppState,
 } from '../../../dev/testing/app';
 import {
+  backgroundApp,
   createLockedDevice,
   enterPin,
   openLockSettings,
@@ -97,6 +98,24 @@ describe('with biometrics on', () => {
     await launchApp(device);
 
     expect(biometrics.promptCount).toBe(0);
+  });
+
+  test('the prompt does not open over the SOS sheet', async () => {
+    await launchApp(device);
+    await pressButton('SOS');
+    biometrics.promptCount = 0;
+
+    await backgroundApp(5);
+
+    expect(biometrics.promptCount).toBe(0);
+  });
+
+  test('the prompt opens again after the next lock', async () => {
+    await launchApp(device);
+
+    await backgroundApp(5);
+
+    expect(biometrics.promptCount).toBe(2);
   });
 
   test('the keypad opens the prompt again', async () => {
