@@ -16,8 +16,6 @@ import {
   PIN,
   queryLockScreen,
 } from '../../dev/testing/appLock';
-import {api} from '../api';
-import {createAppStore} from './createAppStore';
 import {readLockRecord} from './lockRecord';
 
 let device;
@@ -78,11 +76,12 @@ test('a 401 replaces the Lock screen with sign-in', async () => {
 });
 
 test('deleting the account erases the PIN', async () => {
-  const {store} = createAppStore(device.services);
-  await settleApp();
+  await enterPin(PIN);
+  await pressControl('tab', 'Profile');
+  await pressButton('Delete account');
+  await enterText('Type DELETE to confirm', 'DELETE');
 
-  store.dispatch(api.endpoints.deleteAccount.initiate());
-  await settleApp();
+  await pressButton('Delete my account');
 
   expect(await readStoredRecord()).toBeNull();
 });

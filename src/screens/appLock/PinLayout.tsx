@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
   },
   icon: {alignSelf: 'center'},
 });
