@@ -1,4 +1,5 @@
 import {randomInt} from 'node:crypto';
+import {Agent} from 'node:http';
 
 import axios from 'axios';
 
@@ -8,6 +9,8 @@ export const createApiClient = (authorization?: string) =>
   axios.create({
     baseURL: SERVER_URL,
     headers: {Authorization: authorization},
+    // uvicorn closes an idle connection after 5 s, which races with its reuse.
+    httpAgent: new Agent({keepAlive: false}),
     proxy: false,
   });
 
