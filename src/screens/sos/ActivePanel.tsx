@@ -54,11 +54,6 @@ export const ActivePanel = ({alert, onClose}: ActivePanelProps) => {
         </>
       )}
       <AlertProgress alert={alert} />
-      {isLocked && (
-        <AppText variant="label" color="textSecondary" isCentered>
-          {t('active.unlockFirst')}
-        </AppText>
-      )}
       <Button
         label={t('active.resolve')}
         onPress={() => closeAlert('resolved')}
@@ -72,6 +67,11 @@ export const ActivePanel = ({alert, onClose}: ActivePanelProps) => {
         />
         <EmergencyCallButton spa={spa} style={styles.action} />
       </View>
+      {isLocked && (
+        <AppText variant="label" color="textSecondary" isCentered>
+          {t('active.unlockFirst')}
+        </AppText>
+      )}
     </>
   );
 };
