@@ -25,17 +25,20 @@ export const NavigationRoot = () => {
       theme={navigationTheme}
       linking={linking}
       documentTitle={{enabled: false}}>
-      <LockGate>
-        <ErrorBoundary isSosAvailable>
-          {/* Sheets and dialogs render here, where they can navigate and the lock hides them. */}
-          <Portal.Host>
-            <RootNavigator />
-          </Portal.Host>
-          <PendingLinkOpener {...pendingLink} />
-          <NotificationPermissionPrompt />
-        </ErrorBoundary>
-      </LockGate>
-      <SosSheet />
+      {/* The SOS sheet renders here: above the Lock screen and below the toasts. */}
+      <Portal.Host>
+        <LockGate>
+          <ErrorBoundary isSosAvailable>
+            {/* Sheets and dialogs render here, where they can navigate and the lock hides them. */}
+            <Portal.Host>
+              <RootNavigator />
+            </Portal.Host>
+            <PendingLinkOpener {...pendingLink} />
+            <NotificationPermissionPrompt />
+          </ErrorBoundary>
+        </LockGate>
+        <SosSheet />
+      </Portal.Host>
     </NavigationContainer>
   );
 };
