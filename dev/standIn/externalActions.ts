@@ -40,6 +40,12 @@ const createDecision =
     return {type: `membership_${decision}`, id: membership.id};
   };
 
+const removeMember: RecordChange = records => {
+  // The spa's bookings no longer block account deletion.
+  records.deletionBlockers = [];
+  return createDecision('approved', 'removed')(records);
+};
+
 const assignBooking: RecordChange = ({memberships, bookings}) => {
   const spa = memberships.find(({status}) => status === 'approved')?.spa;
   if (!spa) {
@@ -143,6 +149,6 @@ export const EXTERNAL_ACTIONS: ExternalAction[] = [
   {
     title: 'Remove from the spa',
     icon: 'account-remove-outline',
-    applyChange: createDecision('approved', 'removed'),
+    applyChange: removeMember,
   },
 ];

@@ -6,6 +6,7 @@ import {subDays} from 'date-fns/subDays';
 import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
 
 import type {Booking, Review, Spa} from '../../src/api';
+import {isServed} from '../../src/utils/bookings';
 import {addDaysToDate, getDateInZone} from '../../src/utils/spaTime';
 import {
   type BookingOptions,
@@ -87,13 +88,22 @@ const getUpcomingWeekOptions = ({timezone}: Spa): BookingOptions[] => {
 /** An approved therapist with hours, reviews and a week of bookings from the current time on. */
 export const createSampleRecords = (timezone: string): ApiRecords => {
   const spa = {...LOTUS_HOUSE, timezone};
+  const bookings = [
+    ...getCurrentShiftOptions(),
+    ...getUpcomingWeekOptions(spa),
+  ].map((options, index) => buildSampleBooking({spa, ...options}, index));
   return createRecords({
     therapist: buildTherapist(catalog.PROFILE),
     spas: catalog.SPAS.map(sampleSpa => ({...sampleSpa, timezone})),
     memberships: [buildMembership({spa})],
-    bookings: [...getCurrentShiftOptions(), ...getUpcomingWeekOptions(spa)].map(
-      (options, index) => buildSampleBooking({spa, ...options}, index),
-    ),
+    bookings,
+    deletionBlockers: [
+      {
+        type: 'active_bookings',
+        spa,
+        bookingCount: bookings.filter(booking => !isServed(booking)).length,
+      },
+    ],
     bookingIdsByCheckInCode: {[CHECK_IN_CODE]: NEXT_BOOKING_ID},
     availabilityDays: catalog.RANGES_BY_WEEKDAY.map((ranges, weekday) => ({
       weekday,
