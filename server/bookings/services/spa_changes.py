@@ -1,28 +1,23 @@
+"""Validates and stores what a spa sends about a booking."""
+
 from dataclasses import asdict, dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.utils import timezone
 
-from bookings.events import publish_booking_change, publish_booking_event
-from bookings.late_changes import queue_late_change_sms
-from bookings.models import OPEN_STATUSES, Booking, BookingStatus, CheckInMethod
-from bookings.serializers import PartnerBookingSerializer
+from bookings.events import publish_booking_change
+from bookings.models import OPEN_STATUSES, Booking, BookingStatus
 from bookings.times import compute_booking_times
 from bookings.transitions import resolve_status
 from core.errors import ApiError, Reason
 from core.hashing import compute_keyed_hash
 from core.redaction import redact_contact_details
-from notifications.events import EventType
-from spas.messaging import WebhookType, queue_webhook
 from spas.models import Spa
 from spas.selectors import get_approved_memberships
 from therapists.services import lock_therapists
-
-AUTO_COMPLETION_DELAY = timedelta(hours=2)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -73,46 +68,6 @@ def update_booking(*, booking: Booking, **changes: Any) -> Booking:
     return upsert_booking(
         spa=booking.spa, external_id=booking.external_id, booking_input=booking_input
     )
-
-
-def check_in_booking(*, booking: Booking, method: CheckInMethod) -> None:
-    """Move a confirmed booking to `checked_in`. The caller holds the therapist lock."""
-    booking.status = BookingStatus.CHECKED_IN
-    booking.checked_in_at = timezone.now()
-    booking.check_in_method = method
-    booking.save(update_fields=["status", "checked_in_at", "check_in_method"])
-    publish_booking_event(booking, EventType.BOOKING_CHECKED_IN)
-    queue_webhook(
-        spa_id=booking.spa_id,
-        therapist_id=booking.therapist_id,
-        webhook_type=WebhookType.BOOKING_CHECKED_IN,
-        data=PartnerBookingSerializer(booking).data,
-    )
-
-
-def cancel_unserved_bookings(*, therapist_id: UUID, spa_id: UUID) -> None:
-    """Cancel the pending and confirmed bookings at one spa. The caller holds the therapist lock."""
-    bookings = Booking.objects.filter(
-        therapist_id=therapist_id,
-        spa_id=spa_id,
-        status__in=[BookingStatus.PENDING, BookingStatus.CONFIRMED],
-    )
-    for booking in bookings.select_related("spa", "therapist__user"):
-        queue_late_change_sms(booking, EventType.BOOKING_CANCELLED)
-    bookings.update(status=BookingStatus.CANCELLED)
-
-
-def complete_finished_bookings() -> None:
-    finished_bookings = Booking.objects.filter(
-        status=BookingStatus.CHECKED_IN, end_at__lte=timezone.now() - AUTO_COMPLETION_DELAY
-    )
-    for therapist_id in set(finished_bookings.values_list("therapist_id", flat=True)):
-        with transaction.atomic():
-            lock_therapists(therapist_ids=[therapist_id])
-            for booking in finished_bookings.filter(therapist_id=therapist_id):
-                booking.status = BookingStatus.COMPLETED
-                booking.save(update_fields=["status"])
-                publish_booking_event(booking, EventType.BOOKING_UPDATED)
 
 
 def hash_check_in_code(code: str) -> str:
