@@ -43,6 +43,15 @@ def membership(therapist, spa):
 
 
 @pytest.fixture
+def dubai_membership(therapist):
+    """Another approved membership of `therapist`, at a spa whose clock is 4 hours ahead of UTC."""
+    spa = SpaFactory(
+        name="Dune Spa", city="Dubai", country_code="AE", timezone="Asia/Dubai", currency="AED"
+    )
+    return MembershipFactory(therapist=therapist, spa=spa)
+
+
+@pytest.fixture
 def anonymous_client(db, clock):
     return APIClient()
 

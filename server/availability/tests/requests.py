@@ -13,3 +13,16 @@ def build_week(*day_texts):
 
 def put_week(client, days):
     return client.put("/availability", {"days": days})
+
+
+def build_override(start_date, end_date=None, *, hours=""):
+    """Return time off, or other `hours` such as `09:00-12:00 13:00-17:00`."""
+    return {
+        "startDate": start_date,
+        "endDate": end_date or start_date,
+        "ranges": parse_ranges(*hours.split()),
+    }
+
+
+def post_override(client, start_date, end_date=None, *, hours=""):
+    return client.post("/availability/overrides", build_override(start_date, end_date, hours=hours))
