@@ -24,12 +24,16 @@ def list_week_conflicts(*, therapist: Therapist, days: list[AvailabilityDay]) ->
 
 
 def list_override_conflicts(
-    *, therapist: Therapist, override: AvailabilityOverride
+    *, therapist: Therapist, override: AvailabilityOverride, replaced: AvailabilityOverride | None
 ) -> list[Booking]:
-    hours = WorkingHours({}, [override])
+    """Check the dates of `override`, and those of `replaced` that return to the weekly hours."""
+    days = therapist.availability_days.all()
+    hours = WorkingHours({day.weekday: day.ranges for day in days}, [override])
+    changed_overrides = [override, replaced] if replaced else [override]
 
     def is_conflict(local_time: datetime) -> bool:
-        return override.includes_date(local_time.date()) and not hours.includes_time(local_time)
+        is_changed = any(changed.includes_date(local_time.date()) for changed in changed_overrides)
+        return is_changed and not hours.includes_time(local_time)
 
     return _list_conflicts(therapist, is_conflict)
 

@@ -73,6 +73,12 @@ class OverrideInputSerializer(serializers.Serializer):
         return attrs
 
 
+class OverrideConflictInputSerializer(OverrideInputSerializer):
+    replaced_id = serializers.UUIDField(
+        required=False, help_text="The override that this one would replace."
+    )
+
+
 class AvailabilityOverrideSerializer(ResponseSerializer, OverrideInputSerializer):
     id = serializers.UUIDField()
 

@@ -15,6 +15,7 @@ from availability.serializers import (
     AvailabilityOverrideListSerializer,
     AvailabilityOverrideSerializer,
     AvailabilitySerializer,
+    OverrideConflictInputSerializer,
     OverrideInputSerializer,
     WeekInputSerializer,
 )
@@ -120,13 +121,20 @@ class OverrideConflictView(APIView):
     @extend_schema(
         operation_id="list_override_conflicts",
         tags=["conflicts"],
-        request=OverrideInputSerializer,
+        request=OverrideConflictInputSerializer,
         responses=BookingListSerializer,
     )
     def post(self, request: Request) -> Response:
         """List the upcoming bookings that this override would not cover. Nothing is saved."""
+        therapist = get_request_therapist(request)
+        fields = validate_body(request, OverrideConflictInputSerializer)
+        replaced = None
+        if replaced_id := fields.pop("replaced_id", None):
+            replaced = get_object_or_404(therapist.availability_overrides, id=replaced_id)
         bookings = list_override_conflicts(
-            therapist=get_request_therapist(request), override=_build_requested_override(request)
+            therapist=therapist,
+            override=services.build_override(therapist_id=therapist.pk, **fields),
+            replaced=replaced,
         )
         return Response(BookingListSerializer({"results": bookings}).data)
 
