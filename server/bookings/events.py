@@ -1,7 +1,5 @@
 """Tells therapists how a spa's request changed a booking."""
 
-from datetime import datetime
-
 from activity.services import record_activity
 from bookings.late_changes import queue_late_change_sms
 from bookings.models import OPEN_STATUSES, Booking, BookingStatus
@@ -18,9 +16,10 @@ def publish_booking_change(*, previous: Booking | None, booking: Booking) -> Non
             _publish_assignment(previous, EventType.BOOKING_UNASSIGNED)
         _publish_assignment(booking, EventType.BOOKING_ASSIGNED)
     elif was_open and booking.status == BookingStatus.CANCELLED:
-        _report_change(booking, EventType.BOOKING_CANCELLED)
+        # The request can also change the start, but the therapist knows the previous one.
+        _report_change(previous, EventType.BOOKING_CANCELLED)
     elif is_open and previous.start_at != booking.start_at:
-        _report_change(booking, EventType.BOOKING_MOVED, previous.start_at)
+        _report_change(booking, EventType.BOOKING_MOVED, previous)
     else:
         publish_booking_event(booking, EventType.BOOKING_UPDATED)
 
@@ -37,7 +36,7 @@ def _publish_assignment(booking: Booking, event_type: EventType) -> None:
 
 
 def _report_change(
-    booking: Booking, event_type: EventType, previous_start_at: datetime | None = None
+    booking: Booking, event_type: EventType, previous: Booking | None = None
 ) -> None:
     """Report a change that the therapist must learn of even while the app is closed."""
     # A checked-in booking stays open after its therapist was removed or deleted.
@@ -51,6 +50,6 @@ def _report_change(
         record_id=booking.id,
         service_name=booking.service_name,
         start_at=booking.start_at,
-        previous_start_at=previous_start_at,
+        previous_start_at=previous.start_at if previous else None,
     )
-    queue_late_change_sms(booking, event_type, previous_start_at)
+    queue_late_change_sms(booking, event_type, previous)

@@ -1,6 +1,6 @@
 """The optional SMS about a change to a booking within the next 24 hours. It names no client."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 from django.utils import dateformat, timezone, translation
 
@@ -11,7 +11,9 @@ from notifications.services import create_delivery
 from therapists.models import Language
 
 LATE_CHANGE_WINDOW = timedelta(hours=24)
-TIME_FORMAT = "D j M H:i"
+
+# Spanish writes a month in lower case, which is the format character `b`.
+TIME_FORMATS: dict[str, str] = {Language.ENGLISH: "D j M H:i", Language.SPANISH: "D j b H:i"}
 
 TEMPLATES: dict[str, dict[EventType, str]] = {
     Language.ENGLISH: {
@@ -30,24 +32,20 @@ TEMPLATES: dict[str, dict[EventType, str]] = {
 
 
 def queue_late_change_sms(
-    booking: Booking, event_type: EventType, previous_start_at: datetime | None = None
+    booking: Booking, event_type: EventType, previous: Booking | None = None
 ) -> None:
+    """Queue an SMS if the therapist has opted in. `previous` is `booking` before a move."""
     therapist = booking.therapist
-    start_instants = [booking.start_at, previous_start_at or booking.start_at]
-    duration = booking.end_at - booking.start_at
-    is_late = any(
-        -duration < start - timezone.now() <= LATE_CHANGE_WINDOW for start in start_instants
-    )
+    previous = previous or booking
+    is_late = _is_within_window(booking) or _is_within_window(previous)
     if not (therapist.late_change_sms and is_late):
         return
 
-    with translation.override(therapist.language):
-        time, previous_time = [
-            dateformat.format(start.astimezone(booking.spa.zone_info), TIME_FORMAT)
-            for start in start_instants
-        ]
     text = TEMPLATES[therapist.language][event_type].format(
-        spa=booking.spa.name, service=booking.service_name, time=time, previous_time=previous_time
+        spa=booking.spa.name,
+        service=booking.service_name,
+        time=_format_start(booking, therapist.language),
+        previous_time=_format_start(previous, therapist.language),
     )
     create_delivery(
         channel=Channel.SMS,
@@ -55,3 +53,13 @@ def queue_late_change_sms(
         body=f"Vetiver: {text}",
         therapist_id=therapist.pk,
     )
+
+
+def _is_within_window(booking: Booking) -> bool:
+    return booking.start_at - LATE_CHANGE_WINDOW <= timezone.now() < booking.end_at
+
+
+def _format_start(booking: Booking, language: str) -> str:
+    local_start = booking.start_at.astimezone(booking.spa.zone_info)
+    with translation.override(language):
+        return dateformat.format(local_start, TIME_FORMATS[language])
