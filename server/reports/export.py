@@ -1,11 +1,11 @@
 import csv
-import re
 from io import StringIO
 
 from django.db.models import QuerySet
 
 from bookings.models import Booking
 from core.fields import MoneyField
+from reports.spreadsheet_text import escape_cell_text
 from therapists.models import Language
 
 HEADERS: dict[str, list[str]] = {
@@ -21,9 +21,6 @@ HEADERS: dict[str, list[str]] = {
     ],
 }
 
-# Text that a spreadsheet would evaluate as a formula, or convert to a number or a date.
-CONVERTIBLE_TEXT_PATTERN = re.compile(r"[=+\-@].*|[\d\s.,:/%eE+-]+", re.DOTALL)
-
 
 def render_bookings_csv(
     bookings: QuerySet[Booking], *, language: str, decimal_separator: str
@@ -36,13 +33,13 @@ def render_bookings_csv(
     writer = csv.writer(output, delimiter=delimiter, quoting=csv.QUOTE_ALL)
     writer.writerow(HEADERS[language])
     money_field = MoneyField()
-    for booking in bookings.prefetch_related("spa").order_by("start_at"):
+    for booking in bookings.prefetch_related("spa").order_by("service_date", "start_at"):
         writer.writerow(
             [
                 booking.service_date,
                 f"{booking.start_at.astimezone(booking.spa.zone_info):%H:%M}",
-                _escape_text(booking.spa.name),
-                _escape_text(booking.service_name),
+                escape_cell_text(booking.spa.name),
+                escape_cell_text(booking.service_name),
                 booking.duration_min,
                 money_field.to_representation(booking.price_amount).replace(".", decimal_separator),
                 booking.currency,
@@ -50,7 +47,3 @@ def render_bookings_csv(
         )
     # Excel reads a file as UTF-8 only if it starts with a byte order mark.
     return output.getvalue().encode("utf-8-sig")
-
-
-def _escape_text(text: str) -> str:
-    return f"'{text}" if CONVERTIBLE_TEXT_PATTERN.fullmatch(text) else text

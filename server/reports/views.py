@@ -6,6 +6,7 @@ from django.urls import reverse
 from django.views.decorators.http import require_safe
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import OpenApiParameter, extend_schema
+from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -46,6 +47,12 @@ class WorkSummaryView(APIView):
 
 class WorkExportView(APIView):
     permission_classes = [HasApprovedMembership]
+
+    def perform_content_negotiation(
+        self, request: Request, force: bool = False
+    ) -> tuple[BaseRenderer, str]:
+        # The JSON renderer serves only this view's errors, so `Accept: text/csv` must not fail.
+        return super().perform_content_negotiation(request, force=True)
 
     @extend_schema(
         operation_id="export_work_summary",
