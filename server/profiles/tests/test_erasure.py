@@ -10,11 +10,11 @@ from PIL import Image
 
 from accounts.models import AuthSession, User
 from accounts.tests.sign_in import request_code
-from availability.tests.requests import build_week, put_week
+from availability.tests.requests import build_week, post_override, put_week
 from checkin.tests.requests import issue_token
 from core.tests.helpers import reload_record
 from notifications.tasks import enqueue_due_deliveries
-from partners.tests.requests import set_priority_status
+from partners.tests.requests import put_booking, set_priority_status
 from profiles.tests.requests import delete_account, encode_image, update_profile, upload_photo
 from sos.tests.requests import raise_alert, update_alert
 from spas.services import set_webhook_endpoint
@@ -22,7 +22,7 @@ from spas.tests.factories import SpaFactory
 
 
 @pytest.fixture
-def personal_values(therapist_client, platform_client, therapist, spa, membership):
+def personal_values(therapist_client, spa_client, platform_client, therapist, spa, membership):
     """Stores every kind of personal data. A feature that stores another kind adds its line."""
     client = therapist_client
     # Each key is a text to search for, in the JSON form of a row; its function stores that text.
@@ -36,6 +36,12 @@ def personal_values(therapist_client, platform_client, therapist, spa, membershi
             platform_client, therapist, "active"
         ),
         '"05:45"': lambda: put_week(client, build_week("05:45-09:00")),
+        "2027-06-14": lambda: post_override(client, "2027-06-14", "2027-06-20"),
+        '"04:15"': lambda: post_override(client, "2027-07-01", hours="04:15-09:00"),
+        '"language": "es"': lambda: update_profile(client, language="es"),
+        '"late_change_sms": true': lambda: update_profile(client, lateChangeSms=True),
+        '"type": "booking_assigned"': lambda: put_booking(spa_client, membership),
+        "Reserva cancelada": lambda: put_booking(spa_client, membership, status="cancelled"),
         therapist.user.phone: lambda: request_code(client, therapist.user.phone),
         "41.87811": lambda: store_alert(client, spa, lat=41.87811, lng=0),
         "-87.62979": lambda: store_alert(client, spa, lat=0, lng=-87.62979),
@@ -43,7 +49,13 @@ def personal_values(therapist_client, platform_client, therapist, spa, membershi
     for write_value in writers.values():
         write_value()
     session_id = str(AuthSession.objects.get().id)
-    return {*writers, session_id, store_photo(client), store_check_in_token(client, spa)}
+    return {
+        *writers,
+        session_id,
+        store_photo(client),
+        store_check_in_token(client, spa),
+        store_calendar_feed(client),
+    }
 
 
 def store_name(client, name):
@@ -75,6 +87,11 @@ def store_photo(client):
 def store_check_in_token(client, spa):
     """Return the nonce of a new token."""
     return issue_token(client, spa).json()["qrPayload"].split(":")[1]
+
+
+def store_calendar_feed(client):
+    """Return the token of a new feed."""
+    return PurePosixPath(client.put("/calendar-feed").json()["url"]).stem
 
 
 def list_stored_files():
