@@ -435,7 +435,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/OverrideInputRequest'
+              $ref: '#/components/schemas/OverrideConflictInputRequest'
         required: true
       security:
       - tokenAuth: []
@@ -2478,6 +2478,30 @@ components:
       - managers
       - name
       - timezone
+    OverrideConflictInputRequest:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+        ranges:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeRangeRequest'
+          description: Empty for time off. Otherwise the hours of a single date.
+          maxItems: 12
+        replacedId:
+          type: string
+          format: uuid
+          description: The override that this one would replace.
+      required:
+      - endDate
+      - ranges
+      - startDate
     OverrideInputRequest:
       type: object
       properties:

@@ -438,7 +438,7 @@ export type ReplaceOverrideApiArg = {
 export type DeleteOverrideApiResponse = unknown;
 export type DeleteOverrideApiArg = string;
 export type ListOverrideConflictsApiResponse = /** status 200  */ BookingList;
-export type ListOverrideConflictsApiArg = OverrideInputRequest;
+export type ListOverrideConflictsApiArg = OverrideConflictInputRequest;
 export type ListBookingsApiResponse = /** status 200  */ BookingList;
 export type ListBookingsApiArg = {
   /** First service date. */
@@ -712,6 +712,15 @@ export type OverrideInputRequest = {
   endDate: string;
   /** Empty for time off. Otherwise the hours of a single date. */
   ranges: TimeRangeRequest[];
+};
+export type OverrideConflictInputRequest = {
+  startDate: string;
+  /** Inclusive. */
+  endDate: string;
+  /** Empty for time off. Otherwise the hours of a single date. */
+  ranges: TimeRangeRequest[];
+  /** The override that this one would replace. */
+  replacedId?: string;
 };
 export type CalendarFeed = {
   /** Null while the feed is off. */
