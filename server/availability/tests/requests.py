@@ -26,3 +26,11 @@ def build_override(start_date, end_date=None, *, hours=""):
 
 def post_override(client, start_date, end_date=None, *, hours=""):
     return client.post("/availability/overrides", build_override(start_date, end_date, hours=hours))
+
+
+def put_override(client, override, *dates):
+    return client.put(f"/availability/overrides/{override['id']}", build_override(*dates))
+
+
+def delete_override(client, override):
+    return client.delete(f"/availability/overrides/{override['id']}")

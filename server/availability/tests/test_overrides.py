@@ -4,31 +4,22 @@ import pytest
 
 from accounts.tests.clients import create_user_client
 from availability.models import AvailabilityOverride
-from availability.tests.requests import build_override, parse_ranges, post_override
+from availability.tests.requests import (
+    build_override,
+    delete_override,
+    parse_ranges,
+    post_override,
+    put_override,
+)
 from bookings.tests.factories import create_booking
 from core.tests.helpers import count_queries, get_refusal, reload_record, run_concurrently
-from notifications.models import Delivery
-from spas.services import set_webhook_endpoint
 from spas.tests.factories import MembershipFactory
 
 pytestmark = pytest.mark.usefixtures("membership")
 
 
-@pytest.fixture
-def override(therapist_client, membership):
-    return post_override(therapist_client, "2027-01-15", "2027-01-17").json()
-
-
 def list_overrides(client):
     return client.get("/availability/overrides").json()["results"]
-
-
-def put_override(client, override, *dates):
-    return client.put(f"/availability/overrides/{override['id']}", build_override(*dates))
-
-
-def delete_override(client, override):
-    return client.delete(f"/availability/overrides/{override['id']}")
 
 
 def create_days_off(therapist, day_count):
@@ -170,37 +161,6 @@ def test_time_off_cancels_no_booking(therapist_client, membership):
     response = post_override(therapist_client, "2027-01-08")
 
     assert (response.status_code, reload_record(booking).status) == (201, "confirmed")
-
-
-@pytest.mark.parametrize(
-    "change_overrides",
-    [
-        lambda client, _: post_override(client, "2027-01-20"),
-        lambda client, override: put_override(client, override, "2027-01-20"),
-        delete_override,
-    ],
-    ids=["creation", "replacement", "deletion"],
-)
-def test_change_queues_a_webhook_for_each_spa(
-    therapist_client, spa, dubai_membership, override, change_overrides
-):
-    set_webhook_endpoint(spa=spa, url="https://lotus.example/webhook")
-    set_webhook_endpoint(spa=dubai_membership.spa, url="https://dune.example/webhook")
-
-    change_overrides(therapist_client, override)
-
-    assert sorted(Delivery.objects.values_list("recipient", "subject")) == [
-        ("https://dune.example/webhook", "availability.changed"),
-        ("https://lotus.example/webhook", "availability.changed"),
-    ]
-
-
-def test_repeated_creation_queues_no_webhook(therapist_client, spa, override):
-    set_webhook_endpoint(spa=spa, url="https://lotus.example/webhook")
-
-    post_override(therapist_client, "2027-01-15", "2027-01-17")
-
-    assert not Delivery.objects.exists()
 
 
 def test_query_count_is_independent_of_the_row_count(therapist_client, therapist, override):
