@@ -72,7 +72,7 @@ test('the bio counter counts an emoji once', async () => {
 
 describe.each([
   ['Your name', ' ', 'Enter your name.'],
-  ['About you', 'a'.repeat(501), "Keep this to 500 characters. It's 1 over."],
+  ['About you', 'a'.repeat(501), 'Keep this to 500 characters.'],
   ['Years of experience', '61', 'Enter a whole number from 0 to 60.'],
   ['Specialties', TWELVE_SPECIALTIES, 'You can list up to 12 specialties.'],
 ])('invalid text in "%s"', (label, text, expectedMessage) => {

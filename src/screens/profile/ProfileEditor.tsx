@@ -13,6 +13,7 @@ import {type Therapist, useUpdateProfileMutation} from '../../api';
 import {ActionBar} from '../../components/ActionBar';
 import {Button} from '../../components/Button';
 import {DetailRow} from '../../components/DetailRow';
+import {HeaderPanel} from '../../components/HeaderPanel';
 import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
 import {showResultToast} from '../../components/toasts';
@@ -75,6 +76,7 @@ export const ProfileEditor = ({
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}>
+        <HeaderPanel color="brand" overlap={64} />
         <PhotoEditor profile={profile} upload={photoUpload} />
         <AboutFields control={control} />
         <SpecialtiesField control={control} />

@@ -8,7 +8,7 @@ import {useLocale} from '../../context/LocaleProvider';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsApproved} from '../../store/selectors';
 import {spacing} from '../../theme';
-import {getNumberFormat} from '../../utils/intl';
+import {formatAverageRating} from '../reviews/ratings';
 
 interface ProfileStatisticsProps {
   experienceYears: number;
@@ -55,11 +55,7 @@ export const ProfileStatistics = ({
 
 const AverageRating = ({averageRating, reviewCount}: AverageRatingProps) => {
   const {t} = useTranslation('profile');
-  const {languageTag} = useLocale();
-  const rating = getNumberFormat(languageTag, {
-    minimumFractionDigits: 1,
-    maximumFractionDigits: 1,
-  }).format(averageRating);
+  const rating = formatAverageRating(averageRating, useLocale());
 
   return (
     <View

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildTherapist} from '../../../dev/api/builders';
+import {buildReview} from '../../../dev/api/buildReview';
 import {Refusal} from '../../../dev/api/route';
 import {
   createSignedInDevice,
@@ -28,6 +29,14 @@ test.each([
   await openProfile({therapist: buildTherapist(fields)});
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the card shows the average rating', async () => {
+  await openProfile({
+    reviews: [buildReview({rating: 5}), buildReview({rating: 4})],
+  });
+
+  expect(screen.getByLabelText('Rated 4.5 in 2 reviews')).toBeOnTheScreen();
 });
 
 test('the prompt of an empty profile opens the form', async () => {

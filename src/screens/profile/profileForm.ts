@@ -20,16 +20,10 @@ const MAX_EXPERIENCE_YEARS = 60;
 export const countBioCharacters = (bio: string): number =>
   countCharacters(bio.trim());
 
-export const validateBio = (bio: string): string | undefined => {
-  const excessCount = countBioCharacters(bio) - MAX_BIO_LENGTH;
-  return excessCount > 0
-    ? i18next.t('form.bioTooLong', {
-        ns: 'profile',
-        maxLength: MAX_BIO_LENGTH,
-        excessCount,
-      })
+export const validateBio = (bio: string): string | undefined =>
+  countBioCharacters(bio) > MAX_BIO_LENGTH
+    ? i18next.t('form.bioTooLong', {ns: 'profile', maxLength: MAX_BIO_LENGTH})
     : undefined;
-};
 
 /** Reads digits of any script. Blank text is 0, and text such as `2.5` or `-1` is undefined. */
 const parseWholeNumber = (text: string): number | undefined => {

@@ -2,7 +2,7 @@ import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {hasReason, useUploadPhotoMutation} from '../../api';
-import {showToast} from '../../components/toasts';
+import {showErrorToast, showToast} from '../../components/toasts';
 import {useServices} from '../../context/ServicesProvider';
 
 export interface PhotoUpload {
@@ -24,10 +24,16 @@ export const usePhotoUpload = (
 ): PhotoUpload => {
   const {t} = useTranslation('profile');
   const {photoPicker} = useServices();
-  const [uploadPhoto, {isLoading, error, reset}] = useUploadPhotoMutation();
+  const [uploadPhoto, {isLoading, error}] = useUploadPhotoMutation();
   const requestRef = useRef<ReturnType<typeof uploadPhoto>>(null);
   const [pendingUri, setPendingUri] = useState<string>();
   const [progress, setProgress] = useState(0);
+
+  const cancelUpload = (): void => {
+    requestRef.current?.abort();
+    requestRef.current?.reset();
+    setPendingUri(undefined);
+  };
 
   const startUpload = async (photoUri: string): Promise<void> => {
     setPendingUri(photoUri);
@@ -39,14 +45,9 @@ export const usePhotoUpload = (
       showToast('success', t('photo.updated'));
     } else if (hasReason(result.error, 'invalid_image', 'payload_too_large')) {
       // The server would refuse the same file again.
-      setPendingUri(undefined);
+      cancelUpload();
+      showErrorToast(result.error);
     }
-  };
-
-  const cancelUpload = (): void => {
-    requestRef.current?.abort();
-    reset();
-    setPendingUri(undefined);
   };
 
   const handleCapture = useEffectEvent(startUpload);
