@@ -52,8 +52,8 @@ export const reviewsApi = generatedApi.injectEndpoints({
         {getCacheEntry, queryFulfilled, updateCachedData},
       ) => {
         const previousData = getCacheEntry().data;
-        if (previousData) {
-          await Promise.allSettled([queryFulfilled]);
+        const [{status}] = await Promise.allSettled([queryFulfilled]);
+        if (previousData && status === 'fulfilled') {
           updateCachedData(data => appendOlderReviews(data, previousData));
         }
       },
