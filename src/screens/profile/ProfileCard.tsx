@@ -10,7 +10,7 @@ import {Chip} from '../../components/Chip';
 import {IconTile} from '../../components/IconTile';
 import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {Touchable} from '../../components/Touchable';
-import {radii, spacing} from '../../theme';
+import {radii, sizes, spacing} from '../../theme';
 import {ProfileStatistics} from './ProfileStatistics';
 
 interface ProfileCardProps {
@@ -88,8 +88,20 @@ export const ProfileCardSkeleton = () => (
 
 const styles = StyleSheet.create({
   card: {gap: spacing.gap},
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.gap},
-  identity: {flex: 1, gap: spacing.xs},
-  editButton: {margin: -spacing.xs, padding: spacing.xs},
+  // A name that does not fit beside the photo moves below it.
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingRight: sizes.touchTarget,
+  },
+  identity: {flexGrow: 1, maxWidth: '100%', gap: spacing.xs},
+  editButton: {
+    position: 'absolute',
+    top: (AVATAR_SIZE - sizes.touchTarget) / 2,
+    right: -spacing.xs,
+    padding: spacing.xs,
+  },
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });

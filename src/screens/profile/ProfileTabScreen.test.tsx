@@ -84,6 +84,15 @@ test('the profile stays readable offline', async () => {
   expect(screen.getByRole('heading', {name: 'Asha Nair'})).toBeOnTheScreen();
 });
 
+test('a failed refresh shows when the profile was last updated', async () => {
+  const {api} = await openProfile();
+  api.failureMode = 'offline';
+
+  await pullToRefresh();
+
+  expect(screen.getByText(/Offline · last updated/)).toBeOnTheScreen();
+});
+
 test('Retry loads the profile after a failure', async () => {
   const device = await createSignedInDevice();
   device.api.refusals.set(
