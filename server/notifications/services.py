@@ -2,11 +2,17 @@
 
 from uuid import UUID
 
+from celery.exceptions import OperationalError
+from django.core.cache import cache
 from django.db import transaction
 from django.utils import timezone
 
 from notifications.models import Channel, Delivery, DeliveryStatus
 from notifications.tasks import enqueue_delivery
+
+# The default cache is in the memory of each process.
+BROKER_DOWN_CACHE_KEY = "is_broker_down"
+BROKER_RETRY_DELAY_SEC = 5
 
 
 def create_delivery(
@@ -62,7 +68,18 @@ def retry_delivery(*, delivery: Delivery) -> None:
 
 def _enqueue_after_commit(delivery: Delivery) -> None:
     # If Redis is down, `robust` logs the error and `enqueue_due_deliveries` finds the row later.
-    transaction.on_commit(lambda: enqueue_delivery(delivery), robust=True)
+    transaction.on_commit(lambda: _enqueue_unless_broker_is_down(delivery), robust=True)
+
+
+def _enqueue_unless_broker_is_down(delivery: Delivery) -> None:
+    """Skip a broker that has just failed: one SOS would wait for dozens of its timeouts."""
+    if cache.get(BROKER_DOWN_CACHE_KEY):
+        return
+    try:
+        enqueue_delivery(delivery)
+    except OperationalError:
+        cache.set(BROKER_DOWN_CACHE_KEY, True, timeout=BROKER_RETRY_DELAY_SEC)
+        raise
 
 
 def _lock_pending_deliveries(source_id: UUID) -> list[Delivery]:

@@ -1,12 +1,16 @@
+from contextlib import contextmanager
 from datetime import timedelta
 from threading import Event
 from unittest.mock import patch
 
 import pytest
+from celery.exceptions import OperationalError
+from django.core.cache import cache
 
 from core.tests.helpers import run_concurrently, wait_until_lock_is_awaited
 from dev.sms import read_sent_messages
 from notifications.models import Delivery
+from notifications.services import BROKER_DOWN_CACHE_KEY, BROKER_RETRY_DELAY_SEC
 from notifications.sms import SmsError
 from notifications.tasks import enqueue_due_deliveries, send_delivery
 from profiles.tests.requests import delete_account
@@ -18,8 +22,13 @@ from sos.tests.requests import get_alert, raise_alert, update_alert
 pytestmark = pytest.mark.django_db(transaction=True)
 
 
+@contextmanager
 def simulate_broker_outage():
-    return patch.object(send_delivery, "apply_async", side_effect=ConnectionError)
+    try:
+        with patch.object(send_delivery, "apply_async", side_effect=OperationalError) as mock:
+            yield mock
+    finally:
+        cache.delete(BROKER_DOWN_CACHE_KEY)
 
 
 @pytest.fixture
@@ -38,6 +47,22 @@ def test_alert_is_accepted_during_an_outage(therapist_client, unsent_alert_id):
     alert = get_alert(therapist_client, unsent_alert_id).json()
 
     assert (alert["status"], alert["deliveredAt"]) == ("active", None)
+
+
+def test_alert_waits_for_a_failed_broker_only_once(therapist_client, membership):
+    with simulate_broker_outage() as enqueue_mock:
+        raise_alert(therapist_client, membership.spa)
+
+    assert enqueue_mock.call_count == 1
+
+
+def test_failed_broker_is_tried_again_after_a_delay(therapist_client, membership, clock):
+    with simulate_broker_outage() as enqueue_mock:
+        alert_id = raise_alert(therapist_client, membership.spa).json()["id"]
+        clock.shift(timedelta(seconds=BROKER_RETRY_DELAY_SEC))
+        update_alert(therapist_client, alert_id, status="resolved")
+
+    assert enqueue_mock.call_count == 2
 
 
 def test_alert_can_be_closed_during_an_outage(therapist_client, unsent_alert_id):
