@@ -4,6 +4,8 @@ import base64
 import ipaddress
 import secrets
 import socket
+import ssl
+from functools import cache
 
 import httpx
 from django.conf import settings
@@ -52,7 +54,10 @@ def post_webhook(*, url: str, secret: str, message_id: str, body: str) -> None:
     pinned_url = target.copy_with(host=resolve_webhook_address(url))
     with (
         httpx.Client(
-            timeout=REQUEST_TIMEOUT_SEC, follow_redirects=False, trust_env=False
+            timeout=REQUEST_TIMEOUT_SEC,
+            verify=_get_ssl_context(),
+            follow_redirects=False,
+            trust_env=False,
         ) as client,
         # Streaming leaves the response body, which can be of any size, unread.
         client.stream(
@@ -73,3 +78,9 @@ def _is_public_address(address: ipaddress.IPv4Address | ipaddress.IPv6Address) -
         return False
     # The reserved IPv6 ranges include the IPv4-mapped and NAT64 ones.
     return address.is_global and not address.is_multicast and not address.is_reserved
+
+
+@cache
+def _get_ssl_context() -> ssl.SSLContext:
+    """Load the certificate authorities once: loading them takes longer than a request."""
+    return httpx.create_ssl_context(trust_env=False)
