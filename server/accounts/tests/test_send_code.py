@@ -110,6 +110,16 @@ def test_concurrent_requests_share_the_last_resend(anonymous_client, clock):
     assert sorted(response.status_code for response in responses) == [200] + [429] * 19
 
 
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_resends_send_one_sms(anonymous_client, clock, send_sms_mock):
+    send_codes(anonymous_client, clock, 5)
+    send_sms_mock.reset_mock()
+
+    run_concurrently([lambda: resend_code(anonymous_client)] * 20)
+
+    assert len(send_sms_mock.call_args_list) == 1
+
+
 def test_ip_limit_ignores_forwarded_for_header(anonymous_client, settings):
     settings.SIGN_IN_REQUESTS_PER_IP_PER_HOUR = 1
     request_code(anonymous_client, headers={"X-Forwarded-For": "192.0.2.1"})

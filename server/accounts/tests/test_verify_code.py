@@ -83,6 +83,15 @@ def test_code_works_once_under_concurrent_requests(anonymous_client):
     assert sorted(response.status_code for response in responses) == [200, 400]
 
 
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_wrong_codes_get_five_attempts(anonymous_client):
+    request_code(anonymous_client)
+
+    responses = run_concurrently([lambda: verify_wrong_code(anonymous_client)] * 8)
+
+    assert sorted(response.status_code for response in responses) == [400] * 4 + [429] * 4
+
+
 def test_new_code_replaces_the_old_one(anonymous_client, clock):
     request_known_code(anonymous_client, 111111)
     clock.shift(timedelta(minutes=1))

@@ -1,10 +1,13 @@
 import time
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
 from threading import Barrier
 
 import pytest
-from django.db import connection
+from django.db import connection, transaction
 from django.test.utils import CaptureQueriesContext
+
+WRITE_DELAY_SEC = 0.05
 
 
 def get_refusal(response):
@@ -25,6 +28,16 @@ def count_queries(operation):
     return len(queries)
 
 
+@contextmanager
+def roll_back_changes():
+    """Undo the block's writes. An atomic block would do so too, but cannot hold a durable one."""
+    savepoint_id = transaction.savepoint()
+    try:
+        yield
+    finally:
+        transaction.savepoint_rollback(savepoint_id)
+
+
 def run_concurrently(operations):
     """Start all operations together, each on its own connection, and return their results."""
     barrier = Barrier(len(operations))
@@ -32,12 +45,20 @@ def run_concurrently(operations):
     def run_operation(operation):
         barrier.wait()
         try:
-            return operation()
+            with connection.execute_wrapper(_delay_write):
+                return operation()
         finally:
             connection.close()
 
     with ThreadPoolExecutor(len(operations)) as executor:
         return list(executor.map(run_operation, operations))
+
+
+def _delay_write(execute, sql, params, many, context):
+    """Let operations that hold no lock all read before one writes, so that a race always occurs."""
+    if sql.startswith(("INSERT", "UPDATE", "DELETE")):
+        time.sleep(WRITE_DELAY_SEC)
+    return execute(sql, params, many, context)
 
 
 def wait_until_lock_is_awaited(timeout_sec=10):

@@ -30,6 +30,13 @@ def test_concurrent_repeats_all_succeed(spa_client, membership):
     assert {response.json()["id"] for response in responses} == {str(Booking.objects.get().id)}
 
 
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_repeats_notify_the_therapist_once(spa_client, therapist, membership):
+    run_concurrently([lambda: put_booking(spa_client, membership)] * 4)
+
+    assert therapist.activities.count() == 1
+
+
 def test_repeated_request_does_not_undo_a_check_in(spa_client, therapist_client, membership):
     put_booking(spa_client, membership)
     enter_code(therapist_client, "123456")
