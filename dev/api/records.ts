@@ -1,5 +1,7 @@
 import type {
+  ActivityEntry,
   AvailabilityDay,
+  AvailabilityOverride,
   Booking,
   DeletionBlocker,
   Membership,
@@ -29,6 +31,12 @@ export interface ApiRecords {
   reviews: Review[];
   sosAlerts: SosAlert[];
   deletionBlockers: DeletionBlocker[];
+  availabilityOverrides: AvailabilityOverride[];
+  /** The answer to every check of proposed hours. */
+  conflictingBookings: Booking[];
+  /** Newest first. */
+  activityEntries: ActivityEntry[];
+  calendarFeedUrl: string | null;
 }
 
 /** A therapist who is approved at one of two spas and has no bookings. */
@@ -49,5 +57,9 @@ export const createRecords = (
   reviews: [],
   sosAlerts: [],
   deletionBlockers: [],
+  availabilityOverrides: [],
+  conflictingBookings: [],
+  activityEntries: [],
+  calendarFeedUrl: null,
   ...overrides,
 });

@@ -11,6 +11,7 @@ import {localization} from './services/localization';
 import {createLocalStorage} from './services/localStorage';
 import {notifications} from './services/notifications';
 import {photoPicker} from './services/photoPicker';
+import {sharing} from './services/sharing';
 import {timePicker} from './services/timePicker';
 import {showSystemBanner} from './systemBanner';
 
@@ -41,4 +42,5 @@ export const createBrowserServices = (
   photoPicker,
   pushGateway: createWebSocketPushGateway(apiUrl),
   timePicker,
+  sharing,
 });

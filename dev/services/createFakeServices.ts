@@ -15,6 +15,7 @@ import {FakePermissions} from './FakePermissions';
 import {FakePhotoPicker} from './FakePhotoPicker';
 import {FakePushGateway} from './FakePushGateway';
 import {FakeScreenPrivacy} from './FakeScreenPrivacy';
+import {FakeSharing} from './FakeSharing';
 import {FakeSplashScreen} from './FakeSplashScreen';
 import {FakeStorage} from './FakeStorage';
 import {FakeTimePicker} from './FakeTimePicker';
@@ -41,4 +42,5 @@ export const createFakeServices = (httpAdapter: AxiosAdapter) =>
     screenPrivacy: new FakeScreenPrivacy(),
     timePicker: new FakeTimePicker(),
     splashScreen: new FakeSplashScreen(),
+    sharing: new FakeSharing(),
   }) satisfies AppServices;

@@ -1,3 +1,4 @@
+export * from './activity';
 export * from './checkIn';
 export * from './errors';
 export * from './generated';

@@ -3,11 +3,15 @@ import {
   type PropsWithChildren,
   useContext,
   useEffect,
+  useMemo,
   useState,
 } from 'react';
 import {shallowEqual} from 'react-redux';
 
+import {resolveLocale} from '../i18n/languages';
 import type {Locale} from '../services/Localization';
+import {useAppSelector} from '../store/hooks';
+import {selectLanguagePreference} from '../store/preferencesSlice';
 import {addForegroundListener} from '../utils/appState';
 import {useServices} from './ServicesProvider';
 
@@ -15,14 +19,21 @@ const LocaleContext = createContext<Locale | null>(null);
 
 export const LocaleProvider = ({children}: PropsWithChildren) => {
   const {localization} = useServices();
-  const [locale, setLocale] = useState(() => localization.getLocale());
+  const language = useAppSelector(selectLanguagePreference);
+  const [deviceLocale, setDeviceLocale] = useState(() =>
+    localization.getLocale(),
+  );
+  const locale = useMemo(
+    () => resolveLocale(deviceLocale, language),
+    [deviceLocale, language],
+  );
 
   // The time zone and the clock format can change while the app is in the background.
   useEffect(
     () =>
       addForegroundListener(() => {
         const nextLocale = localization.getLocale();
-        setLocale(current =>
+        setDeviceLocale(current =>
           shallowEqual(current, nextLocale) ? current : nextLocale,
         );
       }),

@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import type {Spa} from '../api';
 import {getDefaultSpa} from '../store/defaultSpa';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
-import {spaUsed} from '../store/preferencesSlice';
+import {selectLastUsedSpaId, spaUsed} from '../store/preferencesSlice';
 import {selectApprovedSpas, selectBookings} from '../store/selectors';
 
 interface SpaSelection {
@@ -17,9 +17,7 @@ export const useSelectedSpa = (): SpaSelection => {
   const dispatch = useAppDispatch();
   const spas = useAppSelector(selectApprovedSpas);
   const bookings = useAppSelector(selectBookings);
-  const lastUsedSpaId = useAppSelector(
-    state => state.preferences.lastUsedSpaId,
-  );
+  const lastUsedSpaId = useAppSelector(selectLastUsedSpaId);
   const [spaId, selectSpa] = useState(
     () => getDefaultSpa({spas, bookings, lastUsedSpaId, now: Date.now()})?.id,
   );

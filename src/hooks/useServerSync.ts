@@ -1,7 +1,7 @@
 import {setupListeners} from '@reduxjs/toolkit/query/react';
 import {useEffect} from 'react';
 
-import {api, reviewsApi, scheduleApi} from '../api';
+import {activityApi, api, reviewsApi, scheduleApi} from '../api';
 import {useServices} from '../context/ServicesProvider';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {selectIsApproved} from '../store/selectors';
@@ -31,6 +31,13 @@ export const useServerSync = (): void => {
   reviewsApi.endpoints.getReviewPages.useInfiniteQuerySubscription(null, {
     skip: !isApproved,
   });
+  api.endpoints.listOverrides.useQuerySubscription(undefined, {
+    skip: !isApproved,
+  });
+  activityApi.endpoints.getActivityPages.useInfiniteQuerySubscription(
+    undefined,
+    {skip: !hasProfile},
+  );
 
   useEffect(() => {
     dispatch(refreshTokenIfDue());

@@ -1,4 +1,5 @@
 import {TopBar} from '../components/TopBar';
+import {ActivityButton} from '../screens/activity/ActivityButton';
 import {CheckInButton} from '../screens/checkIn/CheckInButton';
 import {SosBanner} from '../screens/sos/SosBanner';
 import {SosButton} from '../screens/sos/SosButton';
@@ -7,15 +8,21 @@ import {selectIsApproved} from '../store/selectors';
 
 interface AppHeaderProps {
   title?: string;
+  hasActivityButton?: boolean;
   onBack?: () => void;
 }
 
 /** The top bar of every signed-in screen. */
-export const AppHeader = ({title, onBack}: AppHeaderProps) => {
+export const AppHeader = ({
+  title,
+  hasActivityButton,
+  onBack,
+}: AppHeaderProps) => {
   const isApproved = useAppSelector(selectIsApproved);
   return (
     <>
       <TopBar title={title} onBack={onBack}>
+        {hasActivityButton && <ActivityButton />}
         {isApproved && <CheckInButton />}
         <SosButton />
       </TopBar>

@@ -19,9 +19,12 @@ const Tabs = createBottomTabNavigator<MainTabRoutes>();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
-const renderHeader = ({route, options}: BottomTabHeaderProps) => (
-  <AppHeader title={route.name === 'Bookings' ? undefined : options.title} />
-);
+const renderHeader = ({route, options}: BottomTabHeaderProps) =>
+  route.name === 'Bookings' ? (
+    <AppHeader hasActivityButton />
+  ) : (
+    <AppHeader title={options.title} />
+  );
 
 export const MainTabs = () => {
   const {t} = useTranslation('navigation');

@@ -4,17 +4,23 @@ import {
 } from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
 
+import {ActivityScreen} from '../screens/activity/ActivityScreen';
 import {AppLockScreen} from '../screens/appLock/AppLockScreen';
 import {PinSetupScreen} from '../screens/appLock/PinSetupScreen';
 import {PhoneSignInScreen} from '../screens/auth/PhoneSignInScreen';
 import {SignInCodeScreen} from '../screens/auth/SignInCodeScreen';
 import {SignUpScreen} from '../screens/auth/SignUpScreen';
 import {BookingDetailScreen} from '../screens/bookings/BookingDetailScreen';
+import {CalendarFeedScreen} from '../screens/calendarFeed/CalendarFeedScreen';
 import {DeleteAccountScreen} from '../screens/deleteAccount/DeleteAccountScreen';
 import {JoinSpaScreen} from '../screens/joinSpa/JoinSpaScreen';
 import {MySpasScreen} from '../screens/joinSpa/MySpasScreen';
 import {CameraScreen} from '../screens/profile/CameraScreen';
 import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
+import {RemindersScreen} from '../screens/reminders/RemindersScreen';
+import {TimeOffEditorScreen} from '../screens/timeOff/TimeOffEditorScreen';
+import {DayBookingsScreen} from '../screens/workSummary/DayBookingsScreen';
+import {WorkSummaryScreen} from '../screens/workSummary/WorkSummaryScreen';
 import {useAppSelector} from '../store/hooks';
 import {selectHasProfile, selectTherapistId} from '../store/sessionSlice';
 import {AppHeader} from './AppHeader';
@@ -89,6 +95,36 @@ export const RootNavigator = () => {
               name="DeleteAccount"
               component={DeleteAccountScreen}
               options={{title: t('deleteAccount')}}
+            />
+            <Stack.Screen
+              name="TimeOffEditor"
+              component={TimeOffEditorScreen}
+              options={{title: t('timeOff')}}
+            />
+            <Stack.Screen
+              name="WorkSummary"
+              component={WorkSummaryScreen}
+              options={{title: t('workSummary')}}
+            />
+            <Stack.Screen
+              name="DayBookings"
+              component={DayBookingsScreen}
+              options={{title: t('bookings')}}
+            />
+            <Stack.Screen
+              name="Activity"
+              component={ActivityScreen}
+              options={{title: t('activity')}}
+            />
+            <Stack.Screen
+              name="Reminders"
+              component={RemindersScreen}
+              options={{title: t('reminders')}}
+            />
+            <Stack.Screen
+              name="CalendarFeed"
+              component={CalendarFeedScreen}
+              options={{title: t('calendarFeed')}}
             />
           </Stack.Group>
         </>

@@ -20,6 +20,12 @@ export type RootRoutes = {
   AppLock: undefined;
   PinSetup: {action: 'set' | 'change' | 'remove'};
   DeleteAccount: undefined;
+  TimeOffEditor: {overrideId: string} | undefined;
+  WorkSummary: undefined;
+  DayBookings: {date: string; spaId?: string};
+  Activity: undefined;
+  Reminders: undefined;
+  CalendarFeed: undefined;
 };
 
 // Types `useNavigation` in every screen.

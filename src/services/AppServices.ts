@@ -15,6 +15,7 @@ import type {Permissions} from './Permissions';
 import type {PhotoPicker} from './PhotoPicker';
 import type {PushGateway} from './PushGateway';
 import type {ScreenPrivacy} from './ScreenPrivacy';
+import type {Sharing} from './Sharing';
 import type {SplashScreen} from './SplashScreen';
 import type {TimePicker} from './TimePicker';
 
@@ -42,4 +43,5 @@ export interface AppServices {
   screenPrivacy: ScreenPrivacy;
   timePicker: TimePicker;
   splashScreen: SplashScreen;
+  sharing: Sharing;
 }

@@ -11,9 +11,11 @@ import {api} from '../api';
 import type {Dependencies} from '../api/baseQuery';
 import {createHttpClient} from '../api/httpClient';
 import type {AppServices} from '../services/AppServices';
+import {addLanguageListeners} from './languageListeners';
 import {addLiveUpdateListeners} from './liveUpdateListeners';
 import {addLockListeners} from './lockListeners';
 import {createPersistConfig} from './persistence';
+import {addReminderListeners} from './reminderListeners';
 import {type AppDispatch, rootReducer, type RootState} from './rootReducer';
 import {addScheduleListeners} from './scheduleListeners';
 import {addSessionListeners} from './sessionListeners';
@@ -36,6 +38,8 @@ export const createAppStore = (services: AppServices) => {
   addSosListeners(listeners.startListening);
   addLockListeners(listeners.startListening);
   addLiveUpdateListeners(listeners.startListening);
+  addLanguageListeners(listeners.startListening);
+  addReminderListeners(listeners.startListening);
 
   const store = configureStore({
     reducer: persistReducer(createPersistConfig(services.storage), rootReducer),

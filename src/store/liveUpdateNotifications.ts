@@ -5,6 +5,7 @@ import type {PushMessage} from '../services/PushGateway';
 import {formatBookingTime} from '../utils/bookings';
 import {buildDeepLink, type DeepLinkPath} from '../utils/deepLinks';
 import {formatDate} from '../utils/timeFormat';
+import {getAppLocale} from './locale';
 import type {AppThunk} from './rootReducer';
 import {
   selectApprovedSpas,
@@ -41,13 +42,13 @@ export const isNotifiedEvent = (
 
 const describeBooking =
   (booking: Booking | undefined): AppThunk<Description> =>
-  (_dispatch, getState, {services}) => {
+  (dispatch, getState) => {
     const state = getState();
     const spa = selectApprovedSpas(state).find(({id}) => id === booking?.spaId);
     if (!booking || !spa) {
       return undefined;
     }
-    const locale = services.localization.getLocale();
+    const locale = dispatch(getAppLocale());
     const key = selectHasSeveralSpas(state) ? 'bookingAtSpa' : 'booking';
     return i18next.t(`notifications:bodies.${key}`, {
       serviceName: booking.serviceName,

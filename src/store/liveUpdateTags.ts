@@ -3,7 +3,12 @@ import type {PushMessage} from '../services/PushGateway';
 
 type Tag = (typeof addTagTypes)[number];
 
-const BOOKING_TAGS: Tag[] = ['bookings', 'deletion-blockers'];
+const BOOKING_TAGS: Tag[] = [
+  'activity',
+  'bookings',
+  'deletion-blockers',
+  'work-summary',
+];
 
 const TAGS_BY_MESSAGE_TYPE: Record<PushMessage['type'], Tag[]> = {
   // Anything can have changed while there was no connection.
@@ -11,6 +16,7 @@ const TAGS_BY_MESSAGE_TYPE: Record<PushMessage['type'], Tag[]> = {
     ...BOOKING_TAGS,
     'availability',
     'memberships',
+    'overrides',
     'reviews',
     'sos',
     'therapists',
@@ -18,7 +24,7 @@ const TAGS_BY_MESSAGE_TYPE: Record<PushMessage['type'], Tag[]> = {
   // The session ends only if this refetch is also refused with 401.
   token_rejected: ['therapists'],
   membership_approved: ['memberships', ...BOOKING_TAGS],
-  membership_rejected: ['memberships'],
+  membership_rejected: ['activity', 'memberships'],
   membership_removed: ['memberships', ...BOOKING_TAGS],
   booking_assigned: BOOKING_TAGS,
   booking_unassigned: BOOKING_TAGS,
@@ -26,7 +32,7 @@ const TAGS_BY_MESSAGE_TYPE: Record<PushMessage['type'], Tag[]> = {
   booking_cancelled: BOOKING_TAGS,
   booking_checked_in: BOOKING_TAGS,
   booking_updated: BOOKING_TAGS,
-  review_received: ['reviews'],
+  review_received: ['activity', 'reviews'],
   sos_updated: ['sos', 'therapists', 'deletion-blockers'],
   profile_updated: ['therapists', 'deletion-blockers'],
 };

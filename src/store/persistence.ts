@@ -13,12 +13,14 @@ const STORAGE_FORMAT_VERSION = 1;
 
 /** The queries that stay readable offline. Mutation results are never stored. */
 const PERSISTED_ENDPOINTS = [
+  'getActivityPages',
   'getAvailability',
   'getConfig',
   'getProfile',
   'getReviewPages',
   'getSchedule',
   'listMemberships',
+  'listOverrides',
 ];
 
 /** Bounds the stored size, however many pages have been loaded. */

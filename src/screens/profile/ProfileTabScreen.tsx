@@ -18,6 +18,9 @@ import {useAppSelector} from '../../store/hooks';
 import {selectApprovedSpas, selectIsApproved} from '../../store/selectors';
 import {AppLockRow} from '../appLock/AppLockRow';
 import {SignOutRow} from '../auth/SignOutRow';
+import {AppearanceRow} from '../preferences/AppearanceRow';
+import {LanguageRow} from '../preferences/LanguageRow';
+import {RemindersRow} from '../reminders/RemindersRow';
 import {SosLocationRow} from '../sos/SosLocationRow';
 import {ProfileCard, ProfileCardSkeleton} from './ProfileCard';
 
@@ -65,6 +68,25 @@ export const ProfileTabScreen = () => {
             value={isApproved ? String(approvedSpas.length) : undefined}
             onPress={() => navigation.navigate('MySpas')}
           />
+          {isApproved && (
+            <MenuRow
+              icon="chart-bar"
+              title={t('navigation:workSummary')}
+              onPress={() => navigation.navigate('WorkSummary')}
+            />
+          )}
+          {isApproved && <RemindersRow />}
+          {isApproved && (
+            <MenuRow
+              icon="calendar-sync-outline"
+              title={t('navigation:calendarFeed')}
+              onPress={() => navigation.navigate('CalendarFeed')}
+            />
+          )}
+        </RowGroup>
+        <RowGroup title={t('sections.preferences')}>
+          <LanguageRow />
+          <AppearanceRow />
         </RowGroup>
         <RowGroup title={t('sections.privacyAndHelp')}>
           <AppLockRow />

@@ -20,6 +20,7 @@ import {notifications} from './notifications';
 import {permissions} from './permissions';
 import {photoPicker} from './photoPicker';
 import {screenPrivacy} from './screenPrivacy';
+import {sharing} from './sharing';
 import {splashScreen} from './splashScreen';
 import {timePicker} from './timePicker';
 
@@ -52,5 +53,6 @@ export const createNativeServices = (
     screenPrivacy,
     timePicker,
     splashScreen,
+    sharing,
   };
 };

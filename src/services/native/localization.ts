@@ -5,11 +5,20 @@ import {
   uses24HourClock,
 } from 'react-native-localize';
 
+import {DEFAULT_LANGUAGE, findAppLanguage} from '../../i18n/languages';
 import type {Localization} from '../Localization';
+
+/** The first of the user's languages that the app has, or else the first of all. */
+const getPreferredLanguageTag = (): string => {
+  const languageTags = getLocales().map(({languageTag}) => languageTag);
+  return (
+    languageTags.find(findAppLanguage) ?? languageTags[0] ?? DEFAULT_LANGUAGE
+  );
+};
 
 export const localization: Localization = {
   getLocale: () => ({
-    languageTag: getLocales()[0]?.languageTag ?? 'en',
+    languageTag: getPreferredLanguageTag(),
     countryCode: getCountry(),
     timeZone: getTimeZone(),
     uses24HourClock: uses24HourClock(),

@@ -1,7 +1,9 @@
+import activity from './activity.json';
 import appLock from './appLock.json';
 import auth from './auth.json';
 import availability from './availability.json';
 import bookings from './bookings.json';
+import calendarFeed from './calendarFeed.json';
 import checkIn from './checkIn.json';
 import common from './common.json';
 import deleteAccount from './deleteAccount.json';
@@ -9,16 +11,22 @@ import errors from './errors.json';
 import joinSpa from './joinSpa.json';
 import navigation from './navigation.json';
 import notifications from './notifications.json';
+import preferences from './preferences.json';
 import profile from './profile.json';
 import recovery from './recovery.json';
+import reminders from './reminders.json';
 import reviews from './reviews.json';
 import sos from './sos.json';
+import timeOff from './timeOff.json';
+import workSummary from './workSummary.json';
 
 export const en = {
+  activity,
   appLock,
   auth,
   availability,
   bookings,
+  calendarFeed,
   checkIn,
   common,
   deleteAccount,
@@ -26,8 +34,12 @@ export const en = {
   joinSpa,
   navigation,
   notifications,
+  preferences,
   profile,
   recovery,
+  reminders,
   reviews,
   sos,
+  timeOff,
+  workSummary,
 };

@@ -1,0 +1,5 @@
+import type {StartListening} from './rootReducer';
+
+export const addReminderListeners = (
+  _startListening: StartListening,
+): void => {};
