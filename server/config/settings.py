@@ -173,8 +173,9 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "core.schema.ApiSchema",
     "EXCEPTION_HANDLER": "core.error_handlers.handle_api_exception",
-    # At 0, the client address is the socket's peer and X-Forwarded-For is ignored.
-    "NUM_PROXIES": env.int("TRUSTED_PROXY_COUNT", default=0),
+    # At 0, the client address is the socket's peer and X-Forwarded-For is ignored. There is no
+    # default, because behind a proxy 0 would give all users one rate limit.
+    "NUM_PROXIES": env.int("TRUSTED_PROXY_COUNT"),
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
     "URL_FORMAT_OVERRIDE": None,
 }
