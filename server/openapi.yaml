@@ -864,7 +864,7 @@ paths:
         description: A date in the spa's time zone.
         required: true
       - in: query
-        name: duration_min
+        name: durationMin
         schema:
           type: integer
           maximum: 1440
@@ -1695,7 +1695,7 @@ paths:
         order mark.
       parameters:
       - in: query
-        name: decimal_separator
+        name: decimalSeparator
         schema:
           enum:
           - .

@@ -390,7 +390,7 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/work-summary/export`,
           params: {
-            decimal_separator: queryArg.decimalSeparator,
+            decimalSeparator: queryArg.decimalSeparator,
             from: queryArg['from'],
             language: queryArg.language,
             spaId: queryArg.spaId,
