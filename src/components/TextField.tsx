@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {TextInput, type TextInputProps} from 'react-native-paper';
+import type {TextInputProps} from 'react-native-paper';
+import {TextInput} from 'react-native-paper';
 
 import {useStyles} from '../context/AppThemeProvider';
 import {radii, sizes, spacing, type Theme} from '../theme';
