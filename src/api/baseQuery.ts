@@ -22,16 +22,27 @@ export interface ApiRequest extends Omit<AxiosRequestConfig, 'data'> {
   body?: unknown;
 }
 
+interface ResponseMeta {
+  status: number;
+  etag?: string;
+}
+
 export const accessTokenRejected = createAction('session/accessTokenRejected');
 
-export const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = async (
-  {body, ...request},
-  {dispatch, extra, signal},
-) => {
+export const baseQuery: BaseQueryFn<
+  ApiRequest,
+  unknown,
+  RequestError,
+  object,
+  ResponseMeta
+> = async ({body, ...request}, {dispatch, extra, signal}) => {
   const {httpClient, services} = extra as Dependencies;
   try {
     const response = await httpClient.request({...request, data: body, signal});
-    return {data: response.data};
+    return {
+      data: response.data,
+      meta: {status: response.status, etag: response.headers.etag},
+    };
   } catch (error) {
     if (!isAxiosError(error)) {
       throw error;

@@ -1,9 +1,16 @@
+import {HttpStatusCode} from 'axios';
+
 import {addDaysToDate, getDateInZone} from '../utils/spaTime';
 import {
   type BookingList,
   generatedApi,
   type ListBookingsApiArg,
 } from './generated';
+
+interface Schedule extends BookingList {
+  /** Sent with the next request, so that an unchanged schedule is not transferred again. */
+  etag?: string;
+}
 
 export const SCHEDULE_DAYS_AHEAD = 14;
 
@@ -19,11 +26,30 @@ const getScheduleRange = (): ListBookingsApiArg => {
 export const scheduleApi = generatedApi.injectEndpoints({
   endpoints: build => ({
     // The range is not an argument, so the cache key stays the same past midnight.
-    getSchedule: build.query<BookingList, void>({
-      query: () => ({url: '/bookings', params: getScheduleRange()}),
+    getSchedule: build.query<Schedule, void>({
+      queryFn: async (_argument, {getState}, _options, sendRequest) => {
+        const cachedSchedule = selectCachedSchedule(getState());
+        const {data, error, meta} = await sendRequest({
+          url: '/bookings',
+          params: getScheduleRange(),
+          headers: {'If-None-Match': cachedSchedule?.etag},
+          validateStatus: status => status < HttpStatusCode.BadRequest,
+        });
+        if (error) {
+          return {error};
+        }
+        return cachedSchedule && meta?.status === HttpStatusCode.NotModified
+          ? {data: cachedSchedule}
+          : {data: {...(data as BookingList), etag: meta?.etag}};
+      },
       providesTags: ['bookings'],
     }),
   }),
 });
+
+const selectScheduleQuery = scheduleApi.endpoints.getSchedule.select();
+
+const selectCachedSchedule = (state: unknown): Schedule | undefined =>
+  selectScheduleQuery(state as Parameters<typeof selectScheduleQuery>[0]).data;
 
 export const {useGetScheduleQuery} = scheduleApi;
