@@ -1,5 +1,6 @@
 export * from './activity';
 export * from './checkIn';
+export * from './deletion';
 export * from './errors';
 export * from './generated';
 export {generatedApi as api} from './generated';

@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.topBar,
     flexDirection: 'row',
     alignItems: 'center',
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.gutter,
     paddingRight: spacing.sm,
   },

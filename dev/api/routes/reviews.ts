@@ -1,10 +1,9 @@
 import type {ListReviewsApiArg, ReviewPage} from '../../../src/api';
 import {RATINGS} from '../../../src/screens/reviews/ratings';
+import {getPage} from '../paging';
 import type {RouteRequest, Routes} from '../route';
 
 /** Smaller than the server's, so that a few records span several pages. */
-const REVIEW_PAGE_SIZE = 3;
-
 export const reviewRoutes: Routes = {
   'GET /reviews': ({
     records: {reviews},
@@ -26,8 +25,7 @@ export const reviewRoutes: Routes = {
       ratingCounts: Object.fromEntries(
         RATINGS.map(rating => [rating, filterReviews(rating).length]),
       ),
-      results: matches.slice(startIndex, endIndex),
-      nextCursor: matches[endIndex]?.id ?? null,
+      ...getPage(matches, params.cursor),
     };
   },
 };

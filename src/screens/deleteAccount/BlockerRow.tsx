@@ -2,12 +2,12 @@ import {useTranslation} from 'react-i18next';
 
 import type {DeletionBlocker, DeletionBlockerType} from '../../api';
 import {Button} from '../../components/Button';
+import {ExplanationRow} from '../../components/ExplanationRow';
 import type {IconName} from '../../components/Icon';
 import {useOpenLegalPage} from '../../hooks/useOpenLegalPage';
 import {useAppDispatch} from '../../store/hooks';
 import {sosSheetOpened} from '../../store/sosSheetSlice';
 import {CallSpaButton} from '../joinSpa/CallSpaButton';
-import {ExplanationRow} from './ExplanationRow';
 
 interface BlockerRowProps {
   blocker: DeletionBlocker;

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 
-import {deletionApi} from '../../api/deletion';
+import {deletionApi} from '../../api';
 import {Button} from '../../components/Button';
 import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
 import {LoadError} from '../../components/LoadError';

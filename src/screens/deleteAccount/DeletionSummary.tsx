@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
 import {Card} from '../../components/Card';
+import {ExplanationRow} from '../../components/ExplanationRow';
 import {RowGroup} from '../../components/RowGroup';
 import {StatusMessage} from '../../components/StatusMessage';
-import {ExplanationRow} from './ExplanationRow';
 
 /** What a deletion erases and what it keeps. */
 export const DeletionSummary = () => {

@@ -1,10 +1,10 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../components/AppText';
-import type {IconName} from '../../components/Icon';
-import {IconTile} from '../../components/IconTile';
-import {spacing, type Tone} from '../../theme';
+import {spacing, type Tone} from '../theme';
+import {AppText} from './AppText';
+import type {IconName} from './Icon';
+import {IconTile} from './IconTile';
 
 interface ExplanationRowProps extends PropsWithChildren {
   icon: IconName;
