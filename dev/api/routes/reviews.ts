@@ -3,7 +3,6 @@ import {RATINGS} from '../../../src/screens/reviews/ratings';
 import {getPage} from '../paging';
 import type {RouteRequest, Routes} from '../route';
 
-/** Smaller than the server's, so that a few records span several pages. */
 export const reviewRoutes: Routes = {
   'GET /reviews': ({
     records: {reviews},
@@ -12,11 +11,6 @@ export const reviewRoutes: Routes = {
     const filterReviews = (rating: number) =>
       reviews.filter(review => review.rating === rating);
     const matches = params.rating ? filterReviews(params.rating) : reviews;
-    // A cursor is the id of its page's first review.
-    const startIndex = params.cursor
-      ? matches.findIndex(({id}) => id === params.cursor)
-      : 0;
-    const endIndex = startIndex + REVIEW_PAGE_SIZE;
     const ratingTotal = reviews.reduce((total, {rating}) => total + rating, 0);
 
     return {
