@@ -9,9 +9,31 @@ export interface LocalNotification {
   isSilent?: boolean;
 }
 
-export interface Notifications {
+export interface Reminder extends LocalNotification {
+  /** The time at which the operating system displays it, also while the app is closed. */
+  triggerAt: number;
+}
+
+export interface ReminderScheduler {
+  /** The platform's limit on pending reminders. */
+  maxReminderCount: number;
+  /**
+   * Replaces a pending reminder that has the same id. Does nothing without the `notifications`
+   * permission, or once `triggerAt` has passed.
+   */
+  scheduleReminder(reminder: Reminder): Promise<void>;
+  listPendingReminderIds(): Promise<string[]>;
+  /** Has no effect on a reminder that is already displayed. */
+  cancelReminder(id: string): Promise<void>;
+  /** False only on Android, where a reminder can then be displayed after its `triggerAt`. */
+  canScheduleExactAlarms(): Promise<boolean>;
+  openExactAlarmSettings(): Promise<void>;
+}
+
+export interface Notifications extends ReminderScheduler {
   /** Does nothing without the `notifications` permission. */
   showNotification(notification: LocalNotification): Promise<void>;
+  /** Removes the displayed notifications and the pending reminders. */
   clearNotifications(): Promise<void>;
   /**
    * Calls `listener` with the `url` of each pressed notification, including the one that launched

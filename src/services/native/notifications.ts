@@ -1,23 +1,14 @@
 import notifee, {
-  AndroidGroupAlertBehavior,
-  AndroidImportance,
-  AuthorizationStatus,
   type Event,
   EventType,
   type Notification,
-  type NotificationAndroid,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
 
 import {i18next} from '../../i18n';
-import {lightTheme} from '../../theme';
 import type {Notifications} from '../Notifications';
-
-// A channel's sound is fixed, but Android mutes a member of a group in which only the summary alerts.
-const ANDROID_SILENT_OPTIONS: NotificationAndroid = {
-  groupId: 'silent',
-  groupAlertBehavior: AndroidGroupAlertBehavior.SUMMARY,
-};
+import {buildPayload, createChannel, isAuthorized} from './notifeeDisplay';
+import {reminderScheduler} from './reminderScheduler';
 
 const pressListeners = new Set<(url: string) => void>();
 /** The link of a press that arrived before the app had a listener. */
@@ -42,32 +33,16 @@ notifee.onBackgroundEvent(handleEvent);
 notifee.onForegroundEvent(handleEvent);
 
 export const notifications: Notifications = {
-  async showNotification({id, title, body, url, isSilent}) {
-    const {authorizationStatus} = await notifee.getNotificationSettings();
-    if (authorizationStatus < AuthorizationStatus.AUTHORIZED) {
-      return;
+  ...reminderScheduler,
+
+  async showNotification(notification) {
+    if (isAuthorized(await notifee.getNotificationSettings())) {
+      const channelId = await createChannel(
+        'updates',
+        i18next.t('notifications:channelName'),
+      );
+      await notifee.displayNotification(buildPayload(notification, channelId));
     }
-    const channelId = await notifee.createChannel({
-      id: 'updates',
-      name: i18next.t('notifications:channelName'),
-      importance: AndroidImportance.HIGH,
-      sound: 'default',
-    });
-    await notifee.displayNotification({
-      id,
-      title,
-      body,
-      data: {url},
-      android: {
-        channelId,
-        smallIcon: 'ic_notification',
-        color: lightTheme.colors.brand,
-        pressAction: {id: 'default'},
-        showTimestamp: true,
-        ...(isSilent && ANDROID_SILENT_OPTIONS),
-      },
-      ios: isSilent ? {} : {sound: 'default'},
-    });
   },
 
   clearNotifications: () => notifee.cancelAllNotifications(),
