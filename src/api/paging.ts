@@ -14,6 +14,12 @@ export type CursorPages<Item = {id: string}> = InfiniteData<
   Cursor
 >;
 
+interface PagedQuery {
+  error?: unknown;
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+}
+
 interface QueryLifecycle {
   getCacheEntry: () => {data?: CursorPages};
   queryFulfilled: Promise<unknown>;
@@ -65,5 +71,13 @@ export const keepOlderPages = async (
   const [{status}] = await Promise.allSettled([queryFulfilled]);
   if (previousData && status === 'fulfilled') {
     updateCachedData(data => appendOlderItems(data, previousData));
+  }
+};
+
+/** The `onEndReached` of a paged list. */
+export const fetchNextPageUnlessFailed = (query: PagedQuery): void => {
+  // After a failure only the footer retries: its change of height would repeat this event.
+  if (query.hasNextPage && !query.error) {
+    query.fetchNextPage();
   }
 };

@@ -8,11 +8,14 @@ import {
 import {Refusal} from '../../dev/api/route';
 import {
   advanceTime,
+  createSignedInDevice,
   launchSignedInApp,
   relaunchApp,
   setAppState,
   settleApp,
 } from '../../dev/testing/app';
+import {generatedApi} from '../api';
+import {createAppStore} from './createAppStore';
 
 test('the cached schedule shows before the server answers', async () => {
   const device = await launchSignedInApp({bookings: [buildBooking()]});
@@ -57,4 +60,28 @@ test("removal from a spa erases its cached bookings, even if the schedule's refe
   await setAppState('active');
 
   expect([...services.storage.items.values()].join()).not.toContain('Maya');
+});
+
+test('only the six most recently fetched work summaries are stored', async () => {
+  const {services} = await createSignedInDevice();
+  const {store} = createAppStore(services);
+  await settleApp();
+  const periods = [8, 1, 7, 2, 6, 3, 5, 4].map(day => ({
+    from: `2027-01-0${day}`,
+    to: '2027-01-31',
+  }));
+  for (const period of periods) {
+    store.dispatch(generatedApi.endpoints.getWorkSummary.initiate(period));
+    await settleApp();
+  }
+
+  const {store: relaunchedStore} = createAppStore(services);
+  await settleApp();
+
+  expect(
+    generatedApi.util.selectCachedArgsForQuery(
+      relaunchedStore.getState(),
+      'getWorkSummary',
+    ),
+  ).toEqual(periods.slice(-6).reverse());
 });

@@ -2,59 +2,80 @@ import {QueryStatus} from '@reduxjs/toolkit/query/react';
 import {createTransform, type PersistConfig} from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
-import type {ReviewPages} from '../api';
+import type {CursorPages} from '../api/paging';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 import type {RootState} from './rootReducer';
 
-type QueryCache = Pick<RootState['api'], 'queries'>;
+interface CachedQuery {
+  endpointName?: string;
+  originalArgs?: unknown;
+  data?: unknown;
+  fulfilledTimeStamp?: number;
+  status: QueryStatus;
+}
+
+interface QueryCache {
+  queries: Record<string, CachedQuery>;
+}
+
+interface PersistedEndpoint {
+  name: string;
+  /** Stores only the first page, however many have been loaded. */
+  isPaged?: boolean;
+  /** Stores only the most recent results of an endpoint that has unlimited arguments. */
+  maxEntryCount?: number;
+}
 
 /** Raise it, and add a `migrate` step with a test, when the shape of a stored value changes. */
 const STORAGE_FORMAT_VERSION = 1;
 
-/** The queries that stay readable offline. Mutation results are never stored. */
-const PERSISTED_ENDPOINTS = [
-  'getActivityPages',
-  'getAvailability',
-  'getConfig',
-  'getProfile',
-  'getReviewPages',
-  'getSchedule',
-  'listMemberships',
-  'listOverrides',
+/**
+ * The queries that stay readable offline. Mutation results are never stored, nor is
+ * `getCalendarFeed`, whose URL is a secret.
+ */
+const PERSISTED_ENDPOINTS: PersistedEndpoint[] = [
+  {name: 'getActivityPages', isPaged: true},
+  {name: 'getAvailability'},
+  {name: 'getConfig'},
+  {name: 'getProfile'},
+  {name: 'getReviewPages', isPaged: true},
+  {name: 'getSchedule'},
+  {name: 'getWorkSummary', maxEntryCount: 6},
+  {name: 'listMemberships'},
+  {name: 'listOverrides'},
 ];
 
-/** Bounds the stored size, however many pages have been loaded. */
-const keepFirstPage = ({pages, pageParams}: ReviewPages): ReviewPages => ({
+const keepFirstPage = ({pages, pageParams}: CursorPages): CursorPages => ({
   pages: pages.slice(0, 1),
   pageParams: pageParams.slice(0, 1),
 });
 
-/** Keeps the last successful result of each persisted query, even while a refetch fails. */
-const selectPersistedQueries = ({queries}: QueryCache): unknown => {
-  const entries = Object.entries(queries).flatMap(([cacheKey, query]) => {
-    if (
-      !query?.data ||
-      !PERSISTED_ENDPOINTS.includes(query.endpointName ?? '')
-    ) {
-      return [];
-    }
-    const {endpointName, originalArgs, data, fulfilledTimeStamp} = query;
-    return [
-      [
+const compareNewestFirst = (first: CachedQuery, second: CachedQuery): number =>
+  (second.fulfilledTimeStamp ?? 0) - (first.fulfilledTimeStamp ?? 0);
+
+/** Keeps the last successful result of a query, even while a refetch fails. */
+const buildStoredQuery = (
+  {endpointName, originalArgs, data, fulfilledTimeStamp}: CachedQuery,
+  {isPaged}: PersistedEndpoint,
+): CachedQuery => ({
+  endpointName,
+  originalArgs,
+  data: isPaged ? keepFirstPage(data as CursorPages) : data,
+  fulfilledTimeStamp,
+  status: QueryStatus.fulfilled,
+});
+
+const selectPersistedQueries = ({queries}: QueryCache): QueryCache => {
+  const entries = PERSISTED_ENDPOINTS.flatMap(endpoint =>
+    Object.entries(queries)
+      .filter(([, query]) => query.endpointName === endpoint.name && query.data)
+      .sort(([, first], [, second]) => compareNewestFirst(first, second))
+      .slice(0, endpoint.maxEntryCount)
+      .map(([cacheKey, query]) => [
         cacheKey,
-        {
-          endpointName,
-          originalArgs,
-          data:
-            endpointName === 'getReviewPages'
-              ? keepFirstPage(data as ReviewPages)
-              : data,
-          fulfilledTimeStamp,
-          status: QueryStatus.fulfilled,
-        },
-      ],
-    ];
-  });
+        buildStoredQuery(query, endpoint),
+      ]),
+  );
   return {queries: Object.fromEntries(entries)};
 };
 

@@ -1,9 +1,12 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 
 import type {RatingFilter, Review} from '../../api';
+import {fetchNextPageUnlessFailed} from '../../api/paging';
 import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
+import {NextPageFooter} from '../../components/NextPageFooter';
 import {Screen} from '../../components/Screen';
 import {useLocale} from '../../context/LocaleProvider';
 import {useContentStyle} from '../../hooks/useContentStyle';
@@ -12,14 +15,14 @@ import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {spacing} from '../../theme';
 import {getDateInZone} from '../../utils/spaTime';
 import {EmptyReviews} from './EmptyReviews';
-import {OlderReviewsFooter} from './OlderReviewsFooter';
 import {RatingFilterRow} from './RatingFilterRow';
 import {RatingSummary} from './RatingSummary';
 import {ReviewCard} from './ReviewCard';
-import {ReviewsPlaceholder} from './ReviewsPlaceholder';
+import {ReviewCardSkeleton, ReviewsPlaceholder} from './ReviewsPlaceholder';
 import {useReviewList} from './useReviewList';
 
 export const ReviewsScreen = () => {
+  const {t} = useTranslation('reviews');
   const {timeZone} = useLocale();
   const today = useTimeSelector(now => getDateInZone(now, timeZone));
   const contentStyle = useContentStyle();
@@ -37,13 +40,6 @@ export const ReviewsScreen = () => {
   } = useReviewList(rating);
   const refreshControl = useRefreshControl(refetch);
 
-  const handleEndReached = (): void => {
-    // After a failure only the footer retries: its change of height would repeat this event.
-    if (filteredQuery.hasNextPage && !filteredQuery.error) {
-      filteredQuery.fetchNextPage();
-    }
-  };
-
   if (!summary) {
     return <ReviewsPlaceholder query={displayedQuery} />;
   }
@@ -54,7 +50,7 @@ export const ReviewsScreen = () => {
         ref={listRef}
         data={reviews}
         renderItem={({item}) => <ReviewCard review={item} today={today} />}
-        onEndReached={handleEndReached}
+        onEndReached={() => fetchNextPageUnlessFailed(filteredQuery)}
         refreshControl={refreshControl}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
@@ -79,7 +75,11 @@ export const ReviewsScreen = () => {
         }
         ListFooterComponent={
           hasOlderReviews ? (
-            <OlderReviewsFooter query={filteredQuery} />
+            <NextPageFooter
+              query={filteredQuery}
+              label={t('showOlder')}
+              skeleton={<ReviewCardSkeleton />}
+            />
           ) : undefined
         }
       />

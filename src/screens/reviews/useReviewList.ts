@@ -1,8 +1,5 @@
-import {
-  flattenReviewPages,
-  type RatingFilter,
-  useGetReviewPagesInfiniteQuery,
-} from '../../api';
+import {type RatingFilter, useGetReviewPagesInfiniteQuery} from '../../api';
+import {flattenPages} from '../../api/paging';
 
 /** The reviews with `rating`. Until that filter has its own response, they come from the unfiltered cache. */
 export const useReviewList = (rating: RatingFilter) => {
@@ -13,7 +10,7 @@ export const useReviewList = (rating: RatingFilter) => {
     : unfilteredQuery;
 
   const summary = unfilteredQuery.data?.pages[0];
-  const reviews = flattenReviewPages(displayedQuery.data).filter(
+  const reviews = flattenPages(displayedQuery.data).filter(
     review => rating === null || review.rating === rating,
   );
   const hasOlderReviews =

@@ -1,28 +1,33 @@
-import {useTranslation} from 'react-i18next';
+import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {InlineError} from '../../components/InlineError';
-import {Skeleton} from '../../components/Skeleton';
-import {getErrorMessage} from '../../i18n/errorMessage';
-import {spacing} from '../../theme';
-import {ReviewCardSkeleton} from './ReviewsPlaceholder';
+import {getErrorMessage} from '../i18n/errorMessage';
+import {spacing} from '../theme';
+import {Button} from './Button';
+import {Card} from './Card';
+import {InlineError} from './InlineError';
+import {Skeleton} from './Skeleton';
 
-interface OlderReviewsFooterProps {
+interface NextPageFooterProps {
   query: {error?: unknown; isFetching: boolean; fetchNextPage: () => unknown};
+  /** The label of the button that loads the next page. */
+  label: string;
+  /** The placeholder of one item. */
+  skeleton: ReactNode;
 }
 
-/** The end of a list that has further reviews on the server. */
-export const OlderReviewsFooter = ({query}: OlderReviewsFooterProps) => {
-  const {t} = useTranslation('reviews');
-
+/** The end of a list that has further pages on the server. */
+export const NextPageFooter = ({
+  query,
+  label,
+  skeleton,
+}: NextPageFooterProps) => {
   if (query.error) {
     return (
       <Card style={styles.error}>
         <InlineError message={getErrorMessage(query.error)} />
         <Button
-          label={t('showOlder')}
+          label={label}
           icon="refresh"
           variant="tonal"
           isBusy={query.isFetching}
@@ -33,12 +38,10 @@ export const OlderReviewsFooter = ({query}: OlderReviewsFooterProps) => {
   }
   // RTK Query ignores a page request during a refetch, so scrolling alone may not load the page.
   return query.isFetching ? (
-    <Skeleton>
-      <ReviewCardSkeleton />
-    </Skeleton>
+    <Skeleton>{skeleton}</Skeleton>
   ) : (
     <Button
-      label={t('showOlder')}
+      label={label}
       variant="tonal"
       onPress={() => query.fetchNextPage()}
     />
