@@ -1,6 +1,7 @@
 import type {AppServices} from '../../src/services/AppServices';
 import {InMemoryApi} from '../api/InMemoryApi';
 import {FakePushGateway} from '../services/FakePushGateway';
+import {addSampleActivity} from './activity';
 import {createSampleRecords} from './sampleRecords';
 
 export interface StandIn {
@@ -14,6 +15,7 @@ export interface StandIn {
 export const createStandIn = (deviceServices: AppServices): StandIn => {
   const {timeZone} = deviceServices.localization.getLocale();
   const api = new InMemoryApi(createSampleRecords(timeZone));
+  addSampleActivity(api.records);
   const pushGateway = new FakePushGateway();
   return {
     api,

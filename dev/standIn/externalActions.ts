@@ -7,6 +7,11 @@ import {getEndTime} from '../../src/utils/bookings';
 import {buildBooking} from '../api/builders';
 import type {ApiRecords} from '../api/records';
 import {getRecord} from '../api/route';
+import {
+  recordActivity,
+  recordBookingActivity,
+  recordReviewActivity,
+} from './activity';
 import {buildSampleBooking, buildSampleReview} from './sampleRecords';
 
 /** Changes `records` and returns the server's event, or undefined if no record qualifies. */
@@ -28,8 +33,8 @@ const createDecision =
     previousStatus: MembershipStatus,
     decision: 'approved' | 'rejected' | 'removed',
   ): RecordChange =>
-  ({memberships}) => {
-    const membership = memberships.find(
+  records => {
+    const membership = records.memberships.find(
       ({status}) => status === previousStatus,
     );
     if (!membership) {
@@ -37,7 +42,11 @@ const createDecision =
     }
     membership.status = decision;
     membership.decidedAt = new Date().toISOString();
-    return {type: `membership_${decision}`, id: membership.id};
+    return recordActivity(records, {
+      type: `membership_${decision}`,
+      recordId: membership.id,
+      spa: membership.spa,
+    });
   };
 
 const removeMember: RecordChange = records => {
@@ -46,7 +55,8 @@ const removeMember: RecordChange = records => {
   return createDecision('approved', 'removed')(records);
 };
 
-const assignBooking: RecordChange = ({memberships, bookings}) => {
+const assignBooking: RecordChange = records => {
+  const {memberships, bookings} = records;
   const spa = memberships.find(({status}) => status === 'approved')?.spa;
   if (!spa) {
     return undefined;
@@ -55,7 +65,7 @@ const assignBooking: RecordChange = ({memberships, bookings}) => {
   const startAt = addMinutes(lastEndTime, BOOKING_OFFSET_MIN).toISOString();
   const booking = buildSampleBooking({spa, startAt}, bookings.length);
   bookings.push(booking);
-  return {type: 'booking_assigned', id: booking.id};
+  return recordBookingActivity(records, 'booking_assigned', booking);
 };
 
 const moveBooking: RecordChange = records => {
@@ -63,6 +73,7 @@ const moveBooking: RecordChange = records => {
   if (!booking) {
     return undefined;
   }
+  const previousStartAt = booking.startAt;
   const {startAt, serviceDate, checkInOpensAt, checkInClosesAt} = buildBooking({
     spa: getRecord(records.spas, booking.spaId),
     startAt: addMinutes(booking.startAt, BOOKING_OFFSET_MIN).toISOString(),
@@ -74,7 +85,9 @@ const moveBooking: RecordChange = records => {
     checkInOpensAt,
     checkInClosesAt,
   });
-  return {type: 'booking_moved', id: booking.id};
+  return recordBookingActivity(records, 'booking_moved', booking, {
+    previousStartAt,
+  });
 };
 
 const cancelBooking: RecordChange = records => {
@@ -83,7 +96,7 @@ const cancelBooking: RecordChange = records => {
     return undefined;
   }
   booking.status = 'cancelled';
-  return {type: 'booking_cancelled', id: booking.id};
+  return recordBookingActivity(records, 'booking_cancelled', booking);
 };
 
 const scanQrCode: RecordChange = records => {
@@ -97,10 +110,11 @@ const scanQrCode: RecordChange = records => {
   return {type: 'booking_checked_in', id: booking.id};
 };
 
-const addReview: RecordChange = ({reviews}) => {
+const addReview: RecordChange = records => {
+  const {reviews} = records;
   const review = buildSampleReview(new Date(), reviews.length);
   reviews.unshift(review);
-  return {type: 'review_received', id: review.id};
+  return recordReviewActivity(records, review);
 };
 
 const acknowledgeSos: RecordChange = ({sosAlerts}) => {
