@@ -28,6 +28,10 @@ export const createBrowserServices = (
     async openPage(url) {
       window.open(url);
     },
+    async openExternalUrl(url) {
+      showSystemBanner('Open in another app', url);
+      return true;
+    },
   },
   connectivity,
   dialer: {

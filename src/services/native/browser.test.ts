@@ -8,6 +8,7 @@ jest.mock('react-native-inappbrowser-reborn', () => ({
 }));
 
 const PAGE_URL = 'https://vetiver.example/terms';
+const CALENDAR_URL = 'webcal://vetiver.example/calendars/token.ics';
 
 test('a page opens in the in-app browser', async () => {
   InAppBrowser.isAvailable.mockResolvedValue(true);
@@ -23,4 +24,14 @@ test("without Custom Tabs, a page opens in the phone's browser", async () => {
   await browser.openPage(PAGE_URL);
 
   expect(Linking.openURL).toHaveBeenCalledWith(PAGE_URL);
+});
+
+test('an external URL that an app handles resolves to true', async () => {
+  expect(await browser.openExternalUrl(CALENDAR_URL)).toBe(true);
+});
+
+test('an external URL that no app handles resolves to false', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('Could not open URL'));
+
+  expect(await browser.openExternalUrl(CALENDAR_URL)).toBe(false);
 });

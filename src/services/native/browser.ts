@@ -19,4 +19,14 @@ export const browser: Browser = {
       showTitle: true,
     });
   },
+
+  // `canOpenURL` is false for every scheme that the app's manifest does not declare.
+  async openExternalUrl(url) {
+    try {
+      await Linking.openURL(url);
+      return true;
+    } catch {
+      return false;
+    }
+  },
 };

@@ -1,0 +1,41 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {calendarFeedApi} from '../../api/calendarFeed';
+import {Button} from '../../components/Button';
+import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {showResultToast} from '../../components/toasts';
+
+export const RevokeFeedButton = () => {
+  const {t} = useTranslation('calendarFeed');
+  const [revokeFeed, {isLoading}] =
+    calendarFeedApi.useRevokeCalendarFeedMutation();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  const handleConfirm = async (): Promise<void> => {
+    const result = await revokeFeed();
+    setIsDialogOpen(false);
+    showResultToast(result, t('revoke.done'));
+  };
+
+  return (
+    <>
+      <Button
+        label={t('revoke.action')}
+        variant="destructiveTonal"
+        onPress={() => setIsDialogOpen(true)}
+      />
+      <ConfirmDialog
+        isOpen={isDialogOpen}
+        title={t('revoke.title')}
+        message={t('revoke.message')}
+        confirmLabel={t('revoke.confirm')}
+        cancelLabel={t('revoke.cancel')}
+        isDestructive
+        isBusy={isLoading}
+        onConfirm={handleConfirm}
+        onCancel={() => setIsDialogOpen(false)}
+      />
+    </>
+  );
+};
