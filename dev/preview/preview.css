@@ -59,6 +59,7 @@ body {
   font:
     14px/1.35 system-ui,
     sans-serif;
+  overflow-wrap: anywhere;
   text-align: left;
   user-select: text;
 }

@@ -11,6 +11,7 @@ import {api} from '../api';
 import type {Dependencies} from '../api/baseQuery';
 import {createHttpClient} from '../api/httpClient';
 import type {AppServices} from '../services/AppServices';
+import {addAppearanceListeners} from './appearanceListeners';
 import {addLanguageListeners} from './languageListeners';
 import {addLiveUpdateListeners} from './liveUpdateListeners';
 import {addLockListeners} from './lockListeners';
@@ -40,6 +41,7 @@ export const createAppStore = (services: AppServices) => {
   addLiveUpdateListeners(listeners.startListening);
   addLanguageListeners(listeners.startListening);
   addReminderListeners(listeners.startListening);
+  addAppearanceListeners(listeners.startListening);
 
   const store = configureStore({
     reducer: persistReducer(createPersistConfig(services.storage), rootReducer),
