@@ -1,4 +1,5 @@
 export interface SharedFile {
+  /** With its extension, and without a directory. */
   name: string;
   mimeType: string;
   /** Written as UTF-8. */

@@ -2,6 +2,7 @@ import Share from 'react-native-share';
 
 import type {Sharing} from '../Sharing';
 
+// `btoa` accepts only one byte per character.
 const encodeBase64 = (text: string): string =>
   btoa(
     Array.from(new TextEncoder().encode(text), byte =>
@@ -11,11 +12,13 @@ const encodeBase64 = (text: string): string =>
 
 export const sharing: Sharing = {
   async shareFile({name, mimeType, text}) {
-    const url = `data:${mimeType};base64,${encodeBase64(text)}`;
     await Share.open({
-      url,
-      filename: name,
+      // With `url` and `filename`, Android appends an extension to the name and iOS does not.
+      urls: [`data:${mimeType};base64,${encodeBase64(text)}`],
+      filenames: [name],
       type: mimeType,
+      // The library's FileProvider does not cover its default, the external cache directory.
+      useInternalStorage: true,
       failOnCancel: false,
     });
   },
