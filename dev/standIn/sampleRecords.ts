@@ -19,6 +19,7 @@ import {type ApiRecords, createRecords} from '../api/records';
 import * as catalog from './sampleCatalog';
 
 const DAYS_AHEAD = 7;
+const DAYS_OF_HISTORY = 70;
 const DAILY_START_TIMES = ['09:30', '11:15', '15:00'];
 const NEXT_BOOKING_ID = 'booking-next';
 const CHECK_IN_CODE = '482913';
@@ -70,27 +71,48 @@ const getCurrentShiftOptions = (): BookingOptions[] => {
   ];
 };
 
-const getUpcomingWeekOptions = ({timezone}: Spa): BookingOptions[] => {
-  const today = getDateInZone(Date.now(), timezone);
-  return Array.from({length: DAYS_AHEAD}, (_, index) =>
-    addDaysToDate(today, index + 1),
-  )
-    .filter(
-      date => catalog.RANGES_BY_WEEKDAY[getISODay(parseISO(date)) - 1]?.length,
-    )
-    .flatMap(date => DAILY_START_TIMES.map(time => `${date}T${time}`))
-    .map((localStart, index) => ({
-      startAt: fromZonedTime(localStart, timezone).toISOString(),
-      status: index % 5 === 2 ? 'pending' : 'confirmed',
-    }));
+/** The start instants of the bookings on a date relative to today. A day off has none. */
+const getDailyStarts = ({timezone}: Spa, dayOffset: number): string[] => {
+  const date = addDaysToDate(getDateInZone(Date.now(), timezone), dayOffset);
+  const ranges = catalog.RANGES_BY_WEEKDAY[getISODay(parseISO(date)) - 1];
+  return ranges?.length
+    ? DAILY_START_TIMES.map(time =>
+        fromZonedTime(`${date}T${time}`, timezone).toISOString(),
+      )
+    : [];
 };
 
-/** An approved therapist with hours, reviews and a week of bookings from the current time on. */
+const getUpcomingWeekOptions = (spa: Spa): BookingOptions[] =>
+  Array.from({length: DAYS_AHEAD}, (_, index) => getDailyStarts(spa, index + 1))
+    .flat()
+    .map((startAt, index) => ({
+      startAt,
+      status: index % 5 === 2 ? 'pending' : 'confirmed',
+    }));
+
+const getHistoryOptions = (spa: Spa): BookingOptions[] =>
+  Array.from({length: DAYS_OF_HISTORY}, (_, index) =>
+    getDailyStarts(spa, -index - 1),
+  )
+    .flat()
+    .map((startAt, index) =>
+      index % 7 === 4
+        ? {startAt, status: 'cancelled'}
+        : {
+            startAt,
+            status: 'completed',
+            checkedInAt: startAt,
+            checkInMethod: 'qr',
+          },
+    );
+
+/** An approved therapist with hours, reviews, ten weeks of past bookings and one ahead. */
 export const createSampleRecords = (timezone: string): ApiRecords => {
   const spa = {...LOTUS_HOUSE, timezone};
   const bookings = [
     ...getCurrentShiftOptions(),
     ...getUpcomingWeekOptions(spa),
+    ...getHistoryOptions(spa),
   ].map((options, index) => buildSampleBooking({spa, ...options}, index));
   return createRecords({
     therapist: buildTherapist(catalog.PROFILE),
