@@ -1,12 +1,4 @@
-import {daysInWeek} from 'date-fns/constants';
-
-import {countDaysBetween, getDateInZone} from '../utils/spaTime';
-import {generatedApi, type GetWorkSummaryApiArg} from './generated';
-
-interface CachedQuery {
-  endpointName?: string;
-  originalArgs?: unknown;
-}
+import {generatedApi} from './generated';
 
 export const workSummaryApi = generatedApi.enhanceEndpoints({
   endpoints: {
@@ -15,19 +7,3 @@ export const workSummaryApi = generatedApi.enhanceEndpoints({
     exportWorkSummary: {providesTags: [], keepUnusedDataFor: 0},
   },
 });
-
-/** Whether a query is the summary of a week that is still current in some time zone. */
-export const isCurrentWeekSummary = ({
-  endpointName,
-  originalArgs,
-}: CachedQuery): boolean => {
-  if (endpointName !== 'getWorkSummary') {
-    return false;
-  }
-  const {from, to} = originalArgs as GetWorkSummaryApiArg;
-  const utcDate = getDateInZone(Date.now(), 'UTC');
-  return (
-    countDaysBetween(from, to) < daysInWeek &&
-    countDaysBetween(to, utcDate) <= 1
-  );
-};

@@ -2,6 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
+import {IconButton} from '../../components/IconButton';
+import {Touchable} from '../../components/Touchable';
 import {useStyles} from '../../context/AppThemeProvider';
 import {useLocale} from '../../context/LocaleProvider';
 import {cardShadow, radii, spacing, type Theme} from '../../theme';
@@ -13,6 +15,7 @@ interface StatisticsBarProps {
   summary: TodaySummary;
   /** The currency of a zero revenue. */
   defaultCurrency: string;
+  onPress: () => void;
 }
 
 interface StatisticProps {
@@ -23,6 +26,7 @@ interface StatisticProps {
 export const StatisticsBar = ({
   summary,
   defaultCurrency,
+  onPress,
 }: StatisticsBarProps) => {
   const {t} = useTranslation('bookings');
   const locale = useLocale();
@@ -32,23 +36,37 @@ export const StatisticsBar = ({
       ? summary.revenue
       : [{amount: '0', currency: defaultCurrency}];
 
+  // The whole bar takes a tap, but a screen reader gets the three statistics and the button.
   return (
-    <View style={styles.bar}>
-      <Statistic
-        label={t('today.served')}
-        values={[String(summary.servedCount)]}
+    <Touchable
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={styles.bar}>
+      <View style={styles.statistics}>
+        <Statistic
+          label={t('today.served')}
+          values={[String(summary.servedCount)]}
+        />
+        <View style={styles.divider} />
+        <Statistic
+          label={t('today.hours')}
+          values={[formatDecimalHours(summary.servedMinutes, locale)]}
+        />
+        <View style={styles.divider} />
+        <Statistic
+          label={t('today.revenue')}
+          values={revenue.map(total => formatShortMoney(total, locale))}
+        />
+      </View>
+      <IconButton
+        icon="chevron-right"
+        label={t('today.openSummary')}
+        color="onBrand"
+        onPress={onPress}
       />
-      <View style={styles.divider} />
-      <Statistic
-        label={t('today.hours')}
-        values={[formatDecimalHours(summary.servedMinutes, locale)]}
-      />
-      <View style={styles.divider} />
-      <Statistic
-        label={t('today.revenue')}
-        values={revenue.map(total => formatShortMoney(total, locale))}
-      />
-    </View>
+    </Touchable>
   );
 };
 
@@ -73,20 +91,25 @@ const createStyles = ({colors}: Theme) =>
     bar: {
       minWidth: '92%',
       flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'flex-end',
+      alignItems: 'center',
       alignSelf: 'flex-start',
-      justifyContent: 'space-between',
-      gap: spacing.gap,
       marginLeft: -spacing.gutter,
       marginBottom: spacing.xs,
       paddingVertical: spacing.gap,
       paddingLeft: 20,
-      paddingRight: spacing.xl,
       borderTopRightRadius: 44,
       borderBottomRightRadius: radii.control,
       backgroundColor: colors.brandStrong,
       boxShadow: cardShadow,
+    },
+    statistics: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'flex-end',
+      justifyContent: 'space-between',
+      gap: spacing.sm,
     },
     divider: {
       width: 1,

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -26,6 +27,7 @@ interface TodayCardProps {
 
 export const TodayCard = ({bookings, now}: TodayCardProps) => {
   const {t} = useTranslation('bookings');
+  const navigation = useNavigation();
   const locale = useLocale();
   const profile = useAppSelector(selectProfile);
   const spas = useAppSelector(selectApprovedSpas);
@@ -77,7 +79,11 @@ export const TodayCard = ({bookings, now}: TodayCardProps) => {
           </View>
         )}
       </HeaderPanel>
-      <StatisticsBar summary={summary} defaultCurrency={spa.currency} />
+      <StatisticsBar
+        summary={summary}
+        defaultCurrency={spa.currency}
+        onPress={() => navigation.navigate('WorkSummary')}
+      />
     </>
   );
 };

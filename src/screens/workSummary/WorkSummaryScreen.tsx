@@ -1,1 +1,85 @@
-export const WorkSummaryScreen = () => null;
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {FilterChip} from '../../components/FilterChip';
+import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {useLocale} from '../../context/LocaleProvider';
+import {useTimeSelector} from '../../hooks/useCurrentTime';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
+import {useAppSelector} from '../../store/hooks';
+import {selectApprovedSpas} from '../../store/selectors';
+import {spacing} from '../../theme';
+import {getDateInZone} from '../../utils/spaTime';
+import {ExportButton} from './ExportButton';
+import {changePeriodUnit, getPeriod, PERIOD_UNITS} from './period';
+import {PeriodReport} from './PeriodReport';
+import {SpaFilter} from './SpaFilter';
+import {useWorkSummary} from './useWorkSummary';
+
+export const WorkSummaryScreen = () => {
+  const {t} = useTranslation('workSummary');
+  const locale = useLocale();
+  const spas = useAppSelector(selectApprovedSpas);
+  // The latest date at any spa, so that no served booking lies in a future period.
+  const today = useTimeSelector(now => {
+    const spaDates = spas.map(({timezone}) => getDateInZone(now, timezone));
+    return spaDates.sort().at(-1) ?? getDateInZone(now, locale.timeZone);
+  });
+
+  const [period, setPeriod] = useState(() => getPeriod('week', today));
+  const [spaId, setSpaId] = useState<string>();
+  const spa = spas.find(({id}) => id === spaId);
+  const query = useWorkSummary(period, spa?.id);
+  const refreshControl = useRefreshControl(query.refetch);
+
+  return (
+    <Screen>
+      <LastUpdatedBanner query={query} />
+      <ScrollContent refreshControl={refreshControl}>
+        <View style={[styles.row, styles.filters]}>
+          <View
+            role="radiogroup"
+            aria-label={t('periodLabel')}
+            style={styles.row}>
+            {PERIOD_UNITS.map(unit => (
+              <FilterChip
+                key={unit}
+                label={t(`units.${unit}`)}
+                isSelected={unit === period.unit}
+                onSelect={() =>
+                  setPeriod(changePeriodUnit(period, unit, today))
+                }
+              />
+            ))}
+          </View>
+          {spas.length > 1 && (
+            <SpaFilter spas={spas} selectedSpa={spa} onSelect={setSpaId} />
+          )}
+        </View>
+        <PeriodReport
+          query={query}
+          period={period}
+          today={today}
+          spaId={spa?.id}
+          onChangePeriod={setPeriod}
+        />
+        {query.currentData?.servedCount ? (
+          <ExportButton period={period} spa={spa} />
+        ) : null}
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+  },
+  filters: {justifyContent: 'space-between', marginVertical: -spacing.xs},
+});
