@@ -2,6 +2,7 @@ import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 
+import {scheduleApi, useListBookingsQuery} from '../../api';
 import {Card} from '../../components/Card';
 import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
 import {ListHeading} from '../../components/ListHeading';
@@ -12,11 +13,10 @@ import {StatusMessage} from '../../components/StatusMessage';
 import {useLocale} from '../../context/LocaleProvider';
 import {useContentStyle} from '../../hooks/useContentStyle';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
-import {formatDate} from '../../utils/timeFormat';
-import {BookingRow} from '../bookings/BookingRow';
-import {scheduleApi, useListBookingsQuery} from '../../api';
 import {useAppSelector} from '../../store/hooks';
 import {attachSpas, selectApprovedSpas} from '../../store/selectors';
+import {formatDate} from '../../utils/timeFormat';
+import {BookingRow} from '../bookings/BookingRow';
 
 type DayBookingsScreenProps = StaticScreenProps<{date: string; spaId?: string}>;
 

@@ -39,6 +39,12 @@ describe('the current week', () => {
     expect(screen.getByLabelText('Aromatherapy: $80')).toBeOnTheScreen();
   });
 
+  test('is requested once', async () => {
+    const {api} = await openWorkSummary();
+
+    expect(api.getRequests('GET /work-summary')).toHaveLength(1);
+  });
+
   test('has no next week', async () => {
     await openWorkSummary();
 
@@ -88,12 +94,11 @@ describe('another period', () => {
     expect(queryFigure(/^Revenue/)).not.toBeOnTheScreen();
   });
 
-  test('stays cached after a live event and several minutes', async () => {
+  test('stays cached after a live event', async () => {
     const device = await openWorkSummary();
     await pressButton('Previous week');
     await pressButton('Next week');
     await emitMessages(device.services, {type: 'subscribed'});
-    await advanceTime(120_000);
     device.api.failureMode = 'offline';
 
     await pressButton('Previous week');

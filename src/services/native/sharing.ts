@@ -2,6 +2,10 @@ import Share from 'react-native-share';
 
 import type {Sharing} from '../Sharing';
 
+// Hermes provides both, but React Native's types omit them.
+declare const btoa: (binaryText: string) => string;
+declare const TextEncoder: new () => {encode(text: string): Uint8Array};
+
 // `btoa` accepts only one byte per character.
 const encodeBase64 = (text: string): string =>
   btoa(
