@@ -1,5 +1,10 @@
 import {US_LOCALE} from '../../dev/services/FakeLocalization';
-import {formatDecimalHours, formatTime, formatTimeRange} from './timeFormat';
+import {
+  dropSharedDayPeriod,
+  formatDecimalHours,
+  formatTime,
+  formatTimeRange,
+} from './timeFormat';
 
 const BERLIN_LOCALE = {
   ...US_LOCALE,
@@ -19,6 +24,17 @@ test("a spa's time is right in an hour that the device's zone skips", () => {
   expect(
     formatTime(Date.parse('2027-03-27T22:30Z'), 'Asia/Dubai', BERLIN_LOCALE),
   ).toBe('02:30');
+});
+
+test.each([
+  ['2:00 PM', '3:00 PM', '2:00'],
+  ['11:00 AM', '1:00 PM', '11:00 AM'],
+  ['2:00 p. m.', '3:00 p. m.', '2:00'],
+  ['11:00 a. m.', '1:00 p. m.', '11:00 a. m.'],
+  ['9 p. m.', 'medianoche', '9 p. m.'],
+  ['14:00', '15:00', '14:00'],
+])('a range from %s to %s starts with %s', (start, end, expected) => {
+  expect(dropSharedDayPeriod(start, end)).toBe(expected);
 });
 
 test('a range names a shared day period once', () => {

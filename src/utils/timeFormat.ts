@@ -12,6 +12,12 @@ const DATE_STYLES = {
   medium: {weekday: 'short', day: 'numeric', month: 'short'},
   /** Friday, January 8 */
   long: {weekday: 'long', day: 'numeric', month: 'long'},
+  /** 8 */
+  day: {day: 'numeric'},
+  /** F */
+  weekdayInitial: {weekday: 'narrow'},
+  /** January 2027 */
+  monthWithYear: {month: 'long', year: 'numeric'},
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 /** Formats a `YYYY-MM-DD` date. */
@@ -59,6 +65,16 @@ export const getForeignZoneName = (
     .match(/[A-Z]{3,}[^\s)]*/)?.[0];
 };
 
+const getDayPeriod = (timeText: string): string =>
+  timeText.replace(/^.*\d/, '');
+
+/**
+ * Returns `start` without its "PM" or "p. m." if `end` has the same one. Hermes has no
+ * `formatRange`, which would do this.
+ */
+export const dropSharedDayPeriod = (start: string, end: string): string =>
+  getDayPeriod(start) === getDayPeriod(end) ? start.replace(/\D+$/, '') : start;
+
 /** Formats a range as `2:00–3:00 PM`, followed by the zone's name if it is not the device's. */
 export const formatTimeRange = (
   startTime: number,
@@ -68,9 +84,7 @@ export const formatTimeRange = (
 ): string => {
   const start = formatTime(startTime, timeZone, locale);
   const end = formatTime(endTime, timeZone, locale);
-  // Hermes has no `formatRange`, which would drop a repeated "PM".
-  const endSuffix = end.replace(/^.*\d/, '');
-  const range = `${start.replace(endSuffix, '')}–${end}`;
+  const range = `${dropSharedDayPeriod(start, end)}–${end}`;
   const zoneName = getForeignZoneName(startTime, timeZone, locale);
   return zoneName ? `${range} ${zoneName}` : range;
 };

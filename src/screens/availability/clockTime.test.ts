@@ -27,6 +27,15 @@ test.each([
 });
 
 test.each([
+  ['09:00', '13:00', '9 a. m.–1 p. m.'],
+  ['14:30', '18:00', '2:30–6 p. m.'],
+])('a Spanish 12-hour clock shows %s to %s as %s', (start, end, expected) => {
+  const locale = {...US_LOCALE, languageTag: 'es-ES'};
+
+  expect(formatRange({start, end}, locale).replace(/\s/g, ' ')).toBe(expected);
+});
+
+test.each([
   ['09:00', '13:15', '09:00–13:15'],
   ['00:00', '24:00', '00:00–24:00'],
 ])('a 24-hour clock shows %s to %s as %s', (start, end, expected) => {

@@ -8,7 +8,7 @@ import type {TimeRange} from '../../api';
 import {i18next} from '../../i18n';
 import type {Locale} from '../../services/Localization';
 import {getDateTimeFormat} from '../../utils/intl';
-import {formatTime} from '../../utils/timeFormat';
+import {dropSharedDayPeriod, formatTime} from '../../utils/timeFormat';
 
 /** Converts `HH:mm` to minutes after midnight. */
 export const parseClockTime = (clockTime: string): number => {
@@ -52,12 +52,9 @@ export const formatBounds = (
   range: TimeRange,
   locale: Locale,
 ): {start: string; end: string} => {
+  const start = formatClockTime(range.start, locale);
   const end = formatClockTime(range.end, locale);
-  const endSuffix = end.replace(/^.*\d/, '');
-  return {
-    start: formatClockTime(range.start, locale).replace(endSuffix, ''),
-    end,
-  };
+  return {start: dropSharedDayPeriod(start, end), end};
 };
 
 /** Formats a range as `9 AM–1 PM` or `2–6 PM`. */
