@@ -2,6 +2,7 @@ import {act} from '@testing-library/react-native';
 
 import {parseClockTime} from '../../src/screens/availability/clockTime';
 import {WEEKDAYS} from '../../src/screens/availability/week';
+import type {ApiRecords} from '../api/records';
 import {type Device, launchSignedInApp, pressButton, pressControl} from './app';
 
 /** Parses `09:00-13:00`. */
@@ -37,6 +38,41 @@ export const launchWithWeek = async (...rangesByWeekday: string[][]) => {
   await openAvailabilityTab();
   return device;
 };
+
+/** Without `ranges`, the dates are days off. */
+export const buildOverride = (
+  startDate: string,
+  endDate = startDate,
+  ranges: string[] = [],
+) => ({
+  id: `override-${startDate}`,
+  startDate,
+  endDate,
+  ranges: ranges.map(parseRange),
+});
+
+export const openTimeOff = async () => {
+  await openAvailabilityTab();
+  await pressControl('radio', 'Time off');
+};
+
+export const launchTimeOff = async (records: Partial<ApiRecords> = {}) => {
+  const device = await launchSignedInApp(records);
+  await openTimeOff();
+  return device;
+};
+
+export const launchTimeOffEditor = async (
+  records: Partial<ApiRecords> = {},
+) => {
+  const device = await launchTimeOff(records);
+  await pressButton('Add time off');
+  return device;
+};
+
+/** Takes a date such as `January 15`. */
+export const pressDate = (date: string) =>
+  pressControl('checkbox', new RegExp(`${date}\\b`));
 
 export const pressDayToggle = (dayName: string) =>
   pressControl('switch', `Available on ${dayName}`);

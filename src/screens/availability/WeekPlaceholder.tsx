@@ -17,10 +17,6 @@ export const WeekPlaceholder = ({query}: ComponentProps<typeof LoadError>) => (
 
 const WeekSkeleton = () => (
   <Skeleton>
-    <View style={styles.row}>
-      <SkeletonBlock width="35%" height={20} />
-      <SkeletonBlock width="22%" />
-    </View>
     {WEEKDAYS.map(weekday => (
       <Card key={weekday} style={styles.card}>
         <View style={styles.row}>

@@ -2,13 +2,8 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 
-import {
-  type AvailabilityDay,
-  type TimeRange,
-  useGetAvailabilityQuery,
-} from '../../api';
+import type {AvailabilityDay, TimeRange} from '../../api';
 import {AppText} from '../../components/AppText';
-import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
 import {showToast} from '../../components/toasts';
 import {useLocale} from '../../context/LocaleProvider';
 import {useContentStyle} from '../../hooks/useContentStyle';
@@ -17,7 +12,7 @@ import {DayCard} from './DayCard';
 import {EmptyWeekCard} from './EmptyWeekCard';
 import {DEFAULT_RANGE, hasOverlap} from './ranges';
 import {SaveBar} from './SaveBar';
-import {useWeekDraft} from './useWeekDraft';
+import type {WeekDraft, WeekQuery} from './useWeekDraft';
 import {
   formatWeekday,
   getActiveRanges,
@@ -26,19 +21,21 @@ import {
   replaceRanges,
   toggleDay,
 } from './week';
-import {WeekHeader} from './WeekHeader';
 import {WeekPlaceholder} from './WeekPlaceholder';
 
-export const WeeklyEditor = () => {
+interface WeeklyEditorProps {
+  query: WeekQuery;
+  draft: WeekDraft;
+}
+
+export const WeeklyEditor = ({query, draft}: WeeklyEditorProps) => {
   const {t} = useTranslation('availability');
   const locale = useLocale();
   const contentStyle = useContentStyle();
   const listRef = useRef<FlatList<AvailabilityDay>>(null);
-  const query = useGetAvailabilityQuery();
   const refreshControl = useRefreshControl(query.refetch);
   const {days, hasChanges, isSaving, setDays, discardChanges, saveChanges} =
-    useWeekDraft(query);
-  const totalMinutes = getWeeklyMinutes(days);
+    draft;
 
   const setRanges = (weekdays: number[], ranges: TimeRange[]): void =>
     setDays(replaceRanges(days, weekdays, ranges));
@@ -61,7 +58,6 @@ export const WeeklyEditor = () => {
   }
   return (
     <>
-      <LastUpdatedBanner query={query} />
       <FlatList
         ref={listRef}
         data={days}
@@ -81,13 +77,11 @@ export const WeeklyEditor = () => {
         refreshControl={refreshControl}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
-          totalMinutes === 0 && !hasChanges ? (
+          getWeeklyMinutes(days) === 0 && !hasChanges ? (
             <EmptyWeekCard
               onStart={() => setRanges(MONDAY_TO_FRIDAY, [DEFAULT_RANGE])}
             />
-          ) : (
-            <WeekHeader totalMinutes={totalMinutes} />
-          )
+          ) : undefined
         }
         ListFooterComponent={
           <AppText variant="caption" color="textSecondary" isCentered>

@@ -49,6 +49,15 @@ describe('a draft', () => {
     expect(getToggle('Tuesday')).toBeChecked();
   });
 
+  test('survives a switch to Time off', async () => {
+    await launchWithDraft();
+
+    await pressControl('radio', 'Time off');
+    await pressControl('radio', 'Weekly hours');
+
+    expect(getToggle('Tuesday')).toBeChecked();
+  });
+
   test('needs no save once its edit is reversed', async () => {
     await launchWithDraft();
 
@@ -114,7 +123,7 @@ describe('a save', () => {
     await pressButton('Save');
 
     await pressDayToggle(dayName);
-    await advanceTime(2 * DELAY_MS);
+    await advanceTime(3 * DELAY_MS);
 
     expect(getToggle(dayName)).not.toBeChecked();
   });

@@ -5,18 +5,23 @@ import {
   api,
   type Availability,
   type AvailabilityDay,
+  useListWeekConflictsMutation,
   useReplaceAvailabilityMutation,
 } from '../../api';
 import {showResultToast} from '../../components/toasts';
 import {useAppDispatch} from '../../store/hooks';
+import type {ConflictSheetProps} from './ConflictSheet';
+import {useConflictCheck} from './useConflictCheck';
 import {dropInactiveRanges, isSameWeek} from './week';
 
-interface WeekQuery {
+export interface WeekQuery {
   data?: Availability;
+  error?: unknown;
   isFetching: boolean;
+  refetch: () => Promise<unknown>;
 }
 
-interface WeekDraft {
+export interface WeekDraft {
   /** The edited week, or the saved one if there are no edits. Empty until the week has loaded. */
   days: AvailabilityDay[];
   hasChanges: boolean;
@@ -24,13 +29,16 @@ interface WeekDraft {
   setDays: (days: AvailabilityDay[]) => void;
   discardChanges: () => void;
   saveChanges: () => Promise<void>;
+  conflictSheetProps: ConflictSheetProps;
 }
 
 /** Holds edits apart from the query's cache, so that no refetch overwrites them. */
 export const useWeekDraft = (query: WeekQuery): WeekDraft => {
   const {t} = useTranslation('availability');
   const dispatch = useAppDispatch();
-  const [replaceAvailability, {data: saveResponse, isLoading: isSaving}] =
+  const [listConflicts, {isLoading: isChecking}] =
+    useListWeekConflictsMutation();
+  const [replaceAvailability, {data: saveResponse, isLoading: isReplacing}] =
     useReplaceAvailabilityMutation();
   const [editedDays, setEditedDays] = useState<AvailabilityDay[] | null>(null);
 
@@ -39,6 +47,7 @@ export const useWeekDraft = (query: WeekQuery): WeekDraft => {
     query.isFetching && saveResponse ? saveResponse : query.data;
   const savedDays = savedWeek?.days ?? [];
   const days = editedDays ?? savedDays;
+  const isSaving = isChecking || isReplacing;
 
   // During a save `savedDays` is about to change, so a return to it is an edit like any other.
   const setDays = (nextDays: AvailabilityDay[]): void =>
@@ -46,8 +55,10 @@ export const useWeekDraft = (query: WeekQuery): WeekDraft => {
       !isSaving && isSameWeek(nextDays, savedDays) ? null : nextDays,
     );
 
-  const saveChanges = async (): Promise<void> => {
-    const result = await replaceAvailability({days: dropInactiveRanges(days)});
+  const saveDays = async (submittedDays: AvailabilityDay[]): Promise<void> => {
+    const result = await replaceAvailability({
+      days: dropInactiveRanges(submittedDays),
+    });
     if (result.data) {
       dispatch(
         api.util.updateQueryData(
@@ -57,10 +68,18 @@ export const useWeekDraft = (query: WeekQuery): WeekDraft => {
         ),
       );
       // Edits made during the request remain a draft.
-      setEditedDays(current => (current === days ? null : current));
+      setEditedDays(current => (current === submittedDays ? null : current));
     }
     showResultToast(result, t('week.saved'));
   };
+
+  const {checkAndSave, conflictSheetProps} = useConflictCheck<
+    AvailabilityDay[]
+  >({
+    listConflicts: submittedDays =>
+      listConflicts({days: dropInactiveRanges(submittedDays)}),
+    saveInput: saveDays,
+  });
 
   return {
     days,
@@ -68,6 +87,7 @@ export const useWeekDraft = (query: WeekQuery): WeekDraft => {
     isSaving,
     setDays,
     discardChanges: () => setEditedDays(null),
-    saveChanges,
+    saveChanges: () => checkAndSave(days),
+    conflictSheetProps,
   };
 };

@@ -1,1 +1,121 @@
-export const TimeOffEditorScreen = () => null;
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {api} from '../../api';
+import {FilterChip} from '../../components/FilterChip';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {UnsavedChangesGuard} from '../../components/UnsavedChangesGuard';
+import type {RootRoutes} from '../../navigation/routes';
+import {spacing} from '../../theme';
+import {ConflictSheet} from '../availability/ConflictSheet';
+import {HoursCard} from './HoursCard';
+import {MonthCalendar} from './MonthCalendar';
+import {
+  excludeOverride,
+  getValidationMessage,
+  OVERRIDE_KINDS,
+} from './overrides';
+import {RemoveOverrideButton} from './RemoveOverrideButton';
+import {SelectionBar} from './SelectionBar';
+import {TimeOffNote} from './TimeOffNote';
+import {useEarliestToday} from './useEarliestToday';
+import {useOverrideDraft} from './useOverrideDraft';
+import {useOverrideMutations} from './useOverrideMutations';
+
+type TimeOffEditorScreenProps = NativeStackScreenProps<
+  RootRoutes,
+  'TimeOffEditor'
+>;
+
+export const TimeOffEditorScreen = ({
+  navigation,
+  route,
+}: TimeOffEditorScreenProps) => {
+  const {t} = useTranslation('timeOff');
+  const today = useEarliestToday();
+
+  // The list opens this screen, so it is cached. A snapshot keeps the form unchanged by its own save.
+  const {data} = api.endpoints.listOverrides.useQueryState();
+  const [overrides] = useState(data?.results ?? []);
+  const overrideId = route.params?.overrideId;
+  const savedOverride = overrides.find(({id}) => id === overrideId) ?? null;
+  const otherOverrides = excludeOverride(overrides, overrideId);
+
+  const {kind, input, ...draft} = useOverrideDraft(savedOverride);
+  const {isFinished, ...mutations} = useOverrideMutations(overrideId);
+
+  // The screen closes after a render, so that the guard no longer blocks navigation.
+  useEffect(() => {
+    if (isFinished) {
+      navigation.goBack();
+    }
+  }, [isFinished, navigation]);
+
+  return (
+    <Screen>
+      <ScrollContent>
+        <View
+          role="radiogroup"
+          aria-label={t('kinds.label')}
+          style={styles.kinds}>
+          {OVERRIDE_KINDS.map(option => (
+            <FilterChip
+              key={option}
+              label={t(`kinds.${option}`)}
+              isSelected={option === kind}
+              onSelect={() => draft.setKind(option)}
+            />
+          ))}
+        </View>
+        <MonthCalendar
+          today={today}
+          selection={input}
+          plannedRanges={otherOverrides}
+          onSelectDate={draft.selectDate}
+        />
+        {kind === 'hours' && input && (
+          <HoursCard
+            date={input.startDate}
+            ranges={input.ranges}
+            weeklyRanges={draft.weeklyRanges}
+            onChange={draft.setRanges}
+          />
+        )}
+        <TimeOffNote />
+        {savedOverride && (
+          <RemoveOverrideButton
+            override={savedOverride}
+            today={today}
+            isBusy={mutations.isRemoving}
+            onRemove={mutations.removeOverride}
+          />
+        )}
+      </ScrollContent>
+      <SelectionBar
+        kind={kind}
+        input={input}
+        today={today}
+        errorMessage={
+          input ? getValidationMessage(kind, input, otherOverrides) : undefined
+        }
+        hasChanges={draft.hasChanges}
+        isSaving={mutations.isSaving}
+        onSave={mutations.saveOverride}
+      />
+      <ConflictSheet {...mutations.conflictSheetProps} />
+      <UnsavedChangesGuard hasChanges={draft.hasChanges && !isFinished} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  kinds: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginTop: -spacing.xs,
+  },
+});
