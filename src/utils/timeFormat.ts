@@ -65,6 +65,10 @@ export const getForeignZoneName = (
     .match(/[A-Z]{3,}[^\s)]*/)?.[0];
 };
 
+/** Replaces spaces with no-break spaces, so that `9 AM` or `Jan 8` stays on one line. */
+export const preventLineBreaks = (text: string): string =>
+  text.replace(/\s/g, '\u00A0');
+
 const getDayPeriod = (timeText: string): string =>
   timeText.replace(/^.*\d/, '');
 

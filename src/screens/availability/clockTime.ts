@@ -8,7 +8,11 @@ import type {TimeRange} from '../../api';
 import {i18next} from '../../i18n';
 import type {Locale} from '../../services/Localization';
 import {getDateTimeFormat} from '../../utils/intl';
-import {dropSharedDayPeriod, formatTime} from '../../utils/timeFormat';
+import {
+  dropSharedDayPeriod,
+  formatTime,
+  preventLineBreaks,
+} from '../../utils/timeFormat';
 
 /** Converts `HH:mm` to minutes after midnight. */
 export const parseClockTime = (clockTime: string): number => {
@@ -43,8 +47,7 @@ export const formatClockTime = (clockTime: string, locale: Locale): string => {
   const text = showsMinutes
     ? formatTime(time, 'UTC', locale)
     : formatHour(time, locale);
-  // A no-break space keeps "PM" on the same line as its hour.
-  return text.replace(/\s/g, '\u00A0');
+  return preventLineBreaks(text);
 };
 
 /** Formats both bounds for one phrase, so that an "AM" or "PM" they share appears only on `end`. */

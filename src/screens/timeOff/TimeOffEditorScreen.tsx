@@ -1,13 +1,13 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import {useEffect, useState} from 'react';
+import {type ComponentRef, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {api} from '../../api';
 import {FilterChip} from '../../components/FilterChip';
 import {Screen} from '../../components/Screen';
-import {ScrollContent} from '../../components/ScrollContent';
 import {UnsavedChangesGuard} from '../../components/UnsavedChangesGuard';
+import {useContentStyle} from '../../hooks/useContentStyle';
 import type {RootRoutes} from '../../navigation/routes';
 import {spacing} from '../../theme';
 import {ConflictSheet} from '../availability/ConflictSheet';
@@ -36,6 +36,8 @@ export const TimeOffEditorScreen = ({
 }: TimeOffEditorScreenProps) => {
   const {t} = useTranslation('timeOff');
   const today = useEarliestToday();
+  const contentStyle = useContentStyle();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   // The list opens this screen, so it is cached. A snapshot keeps the form unchanged by its own save.
   const {data} = api.endpoints.listOverrides.useQueryState();
@@ -54,9 +56,17 @@ export const TimeOffEditorScreen = ({
     }
   }, [isFinished, navigation]);
 
+  // On a small screen the hours appear below the visible area.
+  const showsHours = kind === 'hours' && input !== null;
+  useEffect(() => {
+    if (showsHours) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [showsHours]);
+
   return (
     <Screen>
-      <ScrollContent>
+      <ScrollView ref={scrollRef} contentContainerStyle={contentStyle}>
         <View
           role="radiogroup"
           aria-label={t('kinds.label')}
@@ -76,7 +86,7 @@ export const TimeOffEditorScreen = ({
           plannedRanges={otherOverrides}
           onSelectDate={draft.selectDate}
         />
-        {kind === 'hours' && input && (
+        {showsHours && (
           <HoursCard
             date={input.startDate}
             ranges={input.ranges}
@@ -93,7 +103,7 @@ export const TimeOffEditorScreen = ({
             onRemove={mutations.removeOverride}
           />
         )}
-      </ScrollContent>
+      </ScrollView>
       <SelectionBar
         kind={kind}
         input={input}

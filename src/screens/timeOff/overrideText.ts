@@ -1,7 +1,7 @@
 import type {OverrideInputRequest, TimeRange} from '../../api';
 import {i18next} from '../../i18n';
 import type {Locale} from '../../services/Localization';
-import {formatDate} from '../../utils/timeFormat';
+import {formatDate, preventLineBreaks} from '../../utils/timeFormat';
 import {formatRange} from '../availability/clockTime';
 import {countDays, type DateRange} from './dateRange';
 
@@ -15,8 +15,8 @@ export const formatDateRange = (
 ): string => {
   const style =
     getYear(endDate) === getYear(today) ? 'medium' : 'shortWithYear';
-  const start = formatDate(startDate, style, locale);
-  const end = formatDate(endDate, style, locale);
+  const start = preventLineBreaks(formatDate(startDate, style, locale));
+  const end = preventLineBreaks(formatDate(endDate, style, locale));
   return startDate === endDate
     ? start
     : i18next.t('dateRange', {ns: 'timeOff', start, end});
