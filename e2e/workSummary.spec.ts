@@ -70,6 +70,26 @@ test('two spas with different currencies have one total each', async ({
   );
 });
 
+test('a relaunch without a connection shows the current week and its age', async ({
+  page,
+  spa,
+  therapist,
+}) => {
+  await putServedBooking(spa, therapist);
+  const revenueFigure = page.getByRole('radio', {name: 'Revenue: $50'});
+  await getButton(page, 'Open work summary').click();
+  await revenueFigure.waitFor();
+  await page.route('**/api/**', route => route.abort());
+
+  await page.goto('/');
+  await getButton(page, 'Open work summary').click();
+
+  await expect(revenueFigure).toBeVisible();
+  await expect(page.getByRole('status')).toContainText(
+    'Offline · last updated',
+  );
+});
+
 test.describe('with a booking served last month', () => {
   let booking;
 
