@@ -77,6 +77,8 @@ def test_code_works_once(anonymous_client):
 @pytest.mark.django_db(transaction=True)
 def test_code_works_once_under_concurrent_requests(anonymous_client):
     request_known_code(anonymous_client, 123456)
+    # This creates the attempt log, whose insertion would otherwise serialize the two requests.
+    verify_wrong_code(anonymous_client)
 
     responses = run_concurrently([lambda: verify_code(anonymous_client, "123456")] * 2)
 
