@@ -22,9 +22,15 @@ def run_load(cluster: Cluster, members: list[Member]) -> list[CheckResult]:
     client = RetryingClient([process.address for process in cluster.web_processes])
     _, platform_key = create_api_key(name="Fault injection", spa=None)
     first_web, second_web = cluster.web_processes
-    targets = cycle(
-        [first_web, cluster.worker, cluster.redis, second_web, cluster.worker, cluster.redis]
-    )
+    kill_order = [
+        first_web,
+        cluster.worker,
+        cluster.redis,
+        second_web,
+        cluster.worker,
+        cluster.redis,
+    ]
+    targets = cycle(kill_order)
     kill_counts: Counter[str] = Counter()
 
     executor = ThreadPoolExecutor(CONCURRENT_CLIENT_COUNT)
@@ -44,8 +50,10 @@ def run_load(cluster: Cluster, members: list[Member]) -> list[CheckResult]:
     finally:
         executor.shutdown(cancel_futures=True)
 
+    # A run in which a process survived, or no request failed, would prove nothing.
+    is_each_target_killed = all(target.name in kill_counts for target in kill_order)
     return [
-        CheckResult("Kills under load", dict(kill_counts), second_web.name in kill_counts),
+        CheckResult("Kills under load", dict(kill_counts), is_each_target_killed),
         CheckResult("Retried requests", dict(Counter(client.failures)), bool(client.failures)),
     ]
 
