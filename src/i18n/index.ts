@@ -4,7 +4,9 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 
+import {DEFAULT_LANGUAGE} from './languages';
 import {en} from './locales/en';
+import {es} from './locales/es';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,9 +16,10 @@ declare module 'i18next' {
 }
 
 i18next.use(initReactI18next).init({
-  resources: {en},
-  lng: 'en',
-  fallbackLng: 'en',
+  resources: {en, es},
+  // `store/languageListeners` sets the user's language before the first render.
+  lng: DEFAULT_LANGUAGE,
+  fallbackLng: DEFAULT_LANGUAGE,
   defaultNS: 'common',
   initAsync: false,
   // React Native renders strings as text, so HTML escaping would show entities.

@@ -1,0 +1,19 @@
+import {getLocales} from 'react-native-localize';
+
+import {localization} from './localization';
+
+jest.mock('react-native-localize', () => ({
+  getCountry: jest.fn(),
+  getLocales: jest.fn(),
+  getTimeZone: jest.fn(),
+  uses24HourClock: jest.fn(),
+}));
+
+test.each([
+  [['ca-ES', 'es-ES', 'en-GB'], 'es-ES'],
+  [['de-DE'], 'de-DE'],
+])('of the languages %j, %s is selected', (languageTags, expectedTag) => {
+  getLocales.mockReturnValue(languageTags.map(languageTag => ({languageTag})));
+
+  expect(localization.getLocale().languageTag).toBe(expectedTag);
+});
