@@ -6,7 +6,7 @@ import {createAppStore} from '../../src/store/createAppStore';
 import {
   clearKeystoreAfterReinstall,
   startSession,
-} from '../../src/store/sessionThunks';
+} from '../../src/store/session/sessionThunks';
 import {THERAPIST_ID} from '../api/builders';
 import {InMemoryApi} from '../api/InMemoryApi';
 import {type ApiRecords, createRecords} from '../api/records';

@@ -6,7 +6,7 @@ import {
   hashPin,
   type LockRecord,
   writeLockRecord,
-} from '../../src/store/lockRecord';
+} from '../../src/store/lock/lockRecord';
 import {THERAPIST_ID} from '../api/builders';
 import type {ApiRecords} from '../api/records';
 import {

@@ -1,4 +1,5 @@
 export * from './activity';
+export * from './calendarFeed';
 export * from './checkIn';
 export * from './deletion';
 export * from './errors';
@@ -7,3 +8,4 @@ export {generatedApi as api} from './generated';
 export * from './profile';
 export * from './reviews';
 export * from './schedule';
+export * from './workSummary';

@@ -1,7 +1,7 @@
-import type {TypedMutationOnQueryStarted} from '@reduxjs/toolkit/query/react';
 import {toFormData} from 'axios';
 
-import type {baseQuery, Dependencies} from './baseQuery';
+import type {Dependencies} from './baseQuery';
+import {cacheResponseAs} from './caching';
 import {generatedApi, type Therapist} from './generated';
 
 interface PhotoUploadArguments {
@@ -12,25 +12,7 @@ interface PhotoUploadArguments {
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 
-/** Caches the returned profile, so that the change shows even when the refetch is late or fails. */
-const cacheProfile: TypedMutationOnQueryStarted<
-  Therapist,
-  unknown,
-  typeof baseQuery,
-  'api'
-> = async (_argument, {dispatch, queryFulfilled}) => {
-  // The caller of the mutation reports its failure.
-  const response = await queryFulfilled.catch(() => undefined);
-  if (response) {
-    dispatch(
-      generatedApi.util.updateQueryData(
-        'getProfile',
-        undefined,
-        () => response.data,
-      ),
-    );
-  }
-};
+const cacheProfile = cacheResponseAs('getProfile');
 
 export const profileApi = generatedApi
   .enhanceEndpoints({

@@ -13,7 +13,7 @@ import {createPaperTheme} from '../theme/libraryThemes';
 const AppThemeContext = createContext(lightTheme);
 
 export const AppThemeProvider = ({children}: PropsWithChildren) => {
-  // The appearance setting overrides this scheme. See `store/appearanceListeners`.
+  // The appearance setting overrides this scheme. See `addAppearanceListeners`.
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
 

@@ -11,7 +11,7 @@ import {shallowEqual} from 'react-redux';
 import {resolveLocale} from '../i18n/languages';
 import type {Locale} from '../services/Localization';
 import {useAppSelector} from '../store/hooks';
-import {selectLanguagePreference} from '../store/preferencesSlice';
+import {selectLanguagePreference} from '../store/preferences/preferencesSlice';
 import {addForegroundListener} from '../utils/appState';
 import {useServices} from './ServicesProvider';
 

@@ -4,8 +4,8 @@ import {ACCESS_TOKEN_KEY} from '../api/httpClient';
 import {useServices} from '../context/ServicesProvider';
 import type {PushMessage} from '../services/PushGateway';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
-import {pushMessagesReceived} from '../store/liveUpdateListeners';
-import {selectHasProfile} from '../store/sessionSlice';
+import {pushMessagesReceived} from '../store/liveUpdates/liveUpdateListeners';
+import {selectHasProfile} from '../store/session/sessionSlice';
 import {addForegroundListener} from '../utils/appState';
 import {createBatcher} from '../utils/batching';
 

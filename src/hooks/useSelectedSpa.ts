@@ -3,7 +3,10 @@ import {useEffect, useState} from 'react';
 import type {Spa} from '../api';
 import {getDefaultSpa} from '../store/defaultSpa';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
-import {selectLastUsedSpaId, spaUsed} from '../store/preferencesSlice';
+import {
+  selectLastUsedSpaId,
+  spaUsed,
+} from '../store/preferences/preferencesSlice';
 import {selectApprovedSpas, selectBookings} from '../store/selectors';
 
 interface SpaSelection {

@@ -5,8 +5,8 @@ import {activityApi, api, reviewsApi, scheduleApi} from '../api';
 import {useServices} from '../context/ServicesProvider';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {selectIsApproved} from '../store/selectors';
-import {selectHasProfile} from '../store/sessionSlice';
-import {refreshTokenIfDue} from '../store/sessionThunks';
+import {selectHasProfile} from '../store/session/sessionSlice';
+import {refreshTokenIfDue} from '../store/session/sessionThunks';
 import {addForegroundListener} from '../utils/appState';
 
 /** Keeps the token and the persisted queries current, whichever screen is open. */

@@ -17,7 +17,7 @@ declare module 'i18next' {
 
 i18next.use(initReactI18next).init({
   resources: {en, es},
-  // `store/languageListeners` sets the user's language before the first render.
+  // `addLanguageListeners` sets the user's language before the first render.
   lng: DEFAULT_LANGUAGE,
   fallbackLng: DEFAULT_LANGUAGE,
   defaultNS: 'common',

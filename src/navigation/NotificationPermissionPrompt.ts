@@ -2,8 +2,8 @@ import {useEffect} from 'react';
 
 import {useServices} from '../context/ServicesProvider';
 import {useAppSelector} from '../store/hooks';
-import {selectIsSosInUse} from '../store/liveUpdateSelectors';
-import {selectIsLocked} from '../store/lockSlice';
+import {selectIsSosInUse} from '../store/liveUpdates/liveUpdateSelectors';
+import {selectIsLocked} from '../store/lock/lockSlice';
 import type {RootState} from '../store/rootReducer';
 import {selectMemberships, selectProfile} from '../store/selectors';
 

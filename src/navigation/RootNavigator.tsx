@@ -22,7 +22,10 @@ import {TimeOffEditorScreen} from '../screens/timeOff/TimeOffEditorScreen';
 import {DayBookingsScreen} from '../screens/workSummary/DayBookingsScreen';
 import {WorkSummaryScreen} from '../screens/workSummary/WorkSummaryScreen';
 import {useAppSelector} from '../store/hooks';
-import {selectHasProfile, selectTherapistId} from '../store/sessionSlice';
+import {
+  selectHasProfile,
+  selectTherapistId,
+} from '../store/session/sessionSlice';
 import {AppHeader} from './AppHeader';
 import {MainTabs} from './MainTabs';
 import type {RootRoutes} from './routes';

@@ -8,8 +8,8 @@ import {Linking} from 'react-native';
 
 import {useServices} from '../context/ServicesProvider';
 import {useAppSelector} from '../store/hooks';
-import {selectIsLocked} from '../store/lockSlice';
-import {selectHasProfile} from '../store/sessionSlice';
+import {selectIsLocked} from '../store/lock/lockSlice';
+import {selectHasProfile} from '../store/session/sessionSlice';
 import {DEEP_LINK_PREFIX} from '../utils/deepLinks';
 import type {RootRoutes} from './routes';
 

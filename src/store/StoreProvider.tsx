@@ -4,7 +4,7 @@ import {PersistGate} from 'redux-persist/integration/react';
 
 import {useServices} from '../context/ServicesProvider';
 import {createAppStore} from './createAppStore';
-import {clearKeystoreAfterReinstall} from './sessionThunks';
+import {clearKeystoreAfterReinstall} from './session/sessionThunks';
 
 /** Renders its children once the stored state has been read. */
 export const StoreProvider = ({children}: PropsWithChildren) => {

@@ -11,16 +11,16 @@ import {api} from '../api';
 import type {Dependencies} from '../api/baseQuery';
 import {createHttpClient} from '../api/httpClient';
 import type {AppServices} from '../services/AppServices';
-import {addAppearanceListeners} from './appearanceListeners';
-import {addLanguageListeners} from './languageListeners';
-import {addLiveUpdateListeners} from './liveUpdateListeners';
-import {addLockListeners} from './lockListeners';
+import {addLiveUpdateListeners} from './liveUpdates/liveUpdateListeners';
+import {addLockListeners} from './lock/lockListeners';
 import {createPersistConfig} from './persistence';
-import {addReminderListeners} from './reminderListeners';
+import {addAppearanceListeners} from './preferences/appearanceListeners';
+import {addLanguageListeners} from './preferences/languageListeners';
+import {addReminderListeners} from './reminders/reminderListeners';
 import {type AppDispatch, rootReducer, type RootState} from './rootReducer';
 import {addScheduleListeners} from './scheduleListeners';
-import {addSessionListeners} from './sessionListeners';
-import {addSosListeners} from './sosListeners';
+import {addSessionListeners} from './session/sessionListeners';
+import {addSosListeners} from './sos/sosListeners';
 
 export const createAppStore = (services: AppServices) => {
   const dependencies: Dependencies = {

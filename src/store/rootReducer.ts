@@ -8,11 +8,11 @@ import {
 
 import {api} from '../api';
 import type {Dependencies} from '../api/baseQuery';
-import {lockSlice} from './lockSlice';
-import {preferencesSlice} from './preferencesSlice';
-import {sessionSlice} from './sessionSlice';
-import {sosSheetSlice} from './sosSheetSlice';
-import {sosSlice} from './sosSlice';
+import {lockSlice} from './lock/lockSlice';
+import {preferencesSlice} from './preferences/preferencesSlice';
+import {sessionSlice} from './session/sessionSlice';
+import {sosSheetSlice} from './sos/sosSheetSlice';
+import {sosSlice} from './sos/sosSlice';
 
 export const rootReducer = combineSlices(
   api,

@@ -1,4 +1,5 @@
 import {api, type Booking, scheduleApi} from '../api';
+import {UNCACHED_QUERY} from '../api/caching';
 import type {StartListening} from './rootReducer';
 import {selectApprovedSpas} from './selectors';
 
@@ -23,6 +24,15 @@ export const addScheduleListeners = (startListening: StartListening): void => {
             bookings.filter(({spaId}) => spaIds.includes(spaId)),
           ),
         );
+        // Cached totals include the bookings that are now hidden.
+        for (const period of api.util.selectCachedArgsForQuery(
+          getState(),
+          'getWorkSummary',
+        )) {
+          dispatch(
+            api.endpoints.getWorkSummary.initiate(period, UNCACHED_QUERY),
+          );
+        }
       }
     },
   });

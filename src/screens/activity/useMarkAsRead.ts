@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 
 import {type ActivityEntry, useMarkActivityReadMutation} from '../../api';
 import {useAppSelector} from '../../store/hooks';
-import {selectIsAppActive, selectIsLocked} from '../../store/lockSlice';
+import {selectIsAppActive, selectIsLocked} from '../../store/lock/lockSlice';
 import {useUnreadCount} from './useUnreadCount';
 
 /** Consecutive entries that one request marked as read. Some can be on pages that are not loaded. */

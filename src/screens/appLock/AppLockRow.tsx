@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {MenuRow} from '../../components/MenuRow';
 import {useAppSelector} from '../../store/hooks';
-import {selectIsLockEnabled} from '../../store/lockSlice';
+import {selectIsLockEnabled} from '../../store/lock/lockSlice';
 
 export const AppLockRow = () => {
   const {t} = useTranslation(['appLock', 'common']);

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../context/ServicesProvider';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {appUnlocked, selectIsAppActive} from '../../store/lockSlice';
-import {selectIsSosSheetOpen} from '../../store/sosSheetSlice';
+import {appUnlocked, selectIsAppActive} from '../../store/lock/lockSlice';
+import {selectIsSosSheetOpen} from '../../store/sos/sosSheetSlice';
 import {SENSOR_ICONS, useBiometricSensor} from './biometricSensor';
 import {KeypadKey} from './KeypadKey';
 

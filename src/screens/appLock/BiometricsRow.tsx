@@ -5,8 +5,8 @@ import {ToggleRow} from '../../components/ToggleRow';
 import {useServices} from '../../context/ServicesProvider';
 import type {BiometricSensor} from '../../services/Biometrics';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectIsBiometricsEnabled} from '../../store/lockSlice';
-import {saveBiometricsPreference} from '../../store/lockThunks';
+import {selectIsBiometricsEnabled} from '../../store/lock/lockSlice';
+import {saveBiometricsPreference} from '../../store/lock/lockThunks';
 import {SENSOR_ICONS} from './biometricSensor';
 
 interface BiometricsRowProps {

@@ -2,8 +2,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectLockoutSeconds} from '../../store/lockSlice';
-import {verifyPin} from '../../store/lockThunks';
+import {selectLockoutSeconds} from '../../store/lock/lockSlice';
+import {verifyPin} from '../../store/lock/lockThunks';
 import {PinEntry} from './PinEntry';
 
 interface CurrentPinEntryProps {

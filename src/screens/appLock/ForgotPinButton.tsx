@@ -7,8 +7,8 @@ import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {showErrorToast} from '../../components/toasts';
 import {Touchable} from '../../components/Touchable';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {signOutAndRemovePin} from '../../store/lockThunks';
-import {selectHasUnsentAlert} from '../../store/sosSlice';
+import {signOutAndRemovePin} from '../../store/lock/lockThunks';
+import {selectHasUnsentAlert} from '../../store/sos/sosSlice';
 import {sizes, spacing} from '../../theme';
 
 export const ForgotPinButton = () => {

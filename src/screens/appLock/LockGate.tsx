@@ -9,7 +9,7 @@ import {
   selectIsLocked,
   selectIsLockEnabled,
   selectLockStatus,
-} from '../../store/lockSlice';
+} from '../../store/lock/lockSlice';
 import {LockScreen} from './LockScreen';
 import {PrivacyCover} from './PrivacyCover';
 import {useAppStateSync} from './useAppStateSync';

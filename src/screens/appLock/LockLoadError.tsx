@@ -4,7 +4,7 @@ import {Card} from '../../components/Card';
 import {StatusMessage} from '../../components/StatusMessage';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useAppDispatch} from '../../store/hooks';
-import {loadLock} from '../../store/lockThunks';
+import {loadLock} from '../../store/lock/lockThunks';
 
 export const LockLoadError = () => {
   const {t} = useTranslation(['appLock', 'common']);

@@ -12,8 +12,11 @@ import {
   appUnlocked,
   selectIsBiometricsEnabled,
   selectLockStatus,
-} from '../../store/lockSlice';
-import {selectIsSosSheetOpen, sosSheetClosed} from '../../store/sosSheetSlice';
+} from '../../store/lock/lockSlice';
+import {
+  selectIsSosSheetOpen,
+  sosSheetClosed,
+} from '../../store/sos/sosSheetSlice';
 import {sizes, spacing} from '../../theme';
 import {SosBanner} from '../sos/SosBanner';
 import {SosButton} from '../sos/SosButton';

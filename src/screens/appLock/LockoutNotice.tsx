@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Notice} from '../../components/Notice';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {LOCKOUT_DURATION_SECONDS} from '../../store/lockSlice';
+import {LOCKOUT_DURATION_SECONDS} from '../../store/lock/lockSlice';
 import {formatTimer} from '../../utils/timeFormat';
 
 interface LockoutNoticeProps {

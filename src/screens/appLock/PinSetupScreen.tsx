@@ -6,7 +6,7 @@ import {Icon} from '../../components/Icon';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
 import {useAppDispatch} from '../../store/hooks';
-import {removePin, savePin} from '../../store/lockThunks';
+import {removePin, savePin} from '../../store/lock/lockThunks';
 import {CurrentPinEntry} from './CurrentPinEntry';
 import {NewPinEntry} from './NewPinEntry';
 import {PinLayout} from './PinLayout';

@@ -2,8 +2,8 @@ import {useEffect} from 'react';
 import {AppState} from 'react-native';
 
 import {useAppDispatch} from '../../store/hooks';
-import {appActivated, appDeactivated} from '../../store/lockSlice';
-import {readClocks} from '../../store/lockTimeout';
+import {appActivated, appDeactivated} from '../../store/lock/lockSlice';
+import {readClocks} from '../../store/lock/lockTimeout';
 
 /** Tells the store when the app leaves the foreground and when it returns. */
 export const useAppStateSync = (): void => {

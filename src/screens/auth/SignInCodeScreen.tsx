@@ -8,7 +8,7 @@ import {Button} from '../../components/Button';
 import {CODE_LENGTH, CodeField} from '../../components/CodeField';
 import {getErrorMessage} from '../../i18n/errorMessage';
 import {useAppDispatch} from '../../store/hooks';
-import {startSession} from '../../store/sessionThunks';
+import {startSession} from '../../store/session/sessionThunks';
 import {AuthLayout} from './AuthLayout';
 import {ResendButton} from './ResendButton';
 

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {MenuRow} from '../../components/MenuRow';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {signOut} from '../../store/sessionThunks';
-import {selectHasUnsentAlert} from '../../store/sosSlice';
+import {signOut} from '../../store/session/sessionThunks';
+import {selectHasUnsentAlert} from '../../store/sos/sosSlice';
 
 export const SignOutRow = () => {
   const {t} = useTranslation(['auth', 'sos']);

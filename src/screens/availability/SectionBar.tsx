@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import {FilterChip} from '../../components/FilterChip';
+import {FilterChipGroup} from '../../components/FilterChipGroup';
 import {formatDuration} from '../../i18n/duration';
 import {spacing} from '../../theme';
 
@@ -24,19 +24,13 @@ export const SectionBar = ({
   const {t} = useTranslation('availability');
   return (
     <View style={styles.bar}>
-      <View
-        role="radiogroup"
-        aria-label={t('sections.label')}
-        style={styles.chips}>
-        {SECTIONS.map(section => (
-          <FilterChip
-            key={section}
-            label={t(`sections.${section}`)}
-            isSelected={section === selectedSection}
-            onSelect={() => onSelect(section)}
-          />
-        ))}
-      </View>
+      <FilterChipGroup
+        label={t('sections.label')}
+        options={SECTIONS}
+        selectedOption={selectedSection}
+        getLabel={section => t(`sections.${section}`)}
+        onSelect={onSelect}
+      />
       {weeklyMinutes > 0 && (
         <AppText aria-live="polite" variant="caption" color="textSecondary">
           {t('week.total', {duration: formatDuration(weeklyMinutes)})}
@@ -55,11 +49,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.gap,
-  },
-  chips: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
   },
 });

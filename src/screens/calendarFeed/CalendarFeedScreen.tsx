@@ -1,4 +1,4 @@
-import {calendarFeedApi} from '../../api/calendarFeed';
+import {calendarFeedApi} from '../../api';
 import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
 import {LoadError} from '../../components/LoadError';
 import {Screen} from '../../components/Screen';

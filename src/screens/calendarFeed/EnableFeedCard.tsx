@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {calendarFeedApi} from '../../api/calendarFeed';
+import {calendarFeedApi} from '../../api';
 import {Card} from '../../components/Card';
 import {StatusMessage} from '../../components/StatusMessage';
 import {showResultToast} from '../../components/toasts';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {calendarFeedApi} from '../../api/calendarFeed';
+import {calendarFeedApi} from '../../api';
 import {Button} from '../../components/Button';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {showResultToast} from '../../components/toasts';

@@ -11,7 +11,7 @@ import {useLocale} from '../../context/LocaleProvider';
 import {useServices} from '../../context/ServicesProvider';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useAppSelector} from '../../store/hooks';
-import {selectIsLocked} from '../../store/lockSlice';
+import {selectIsLocked} from '../../store/lock/lockSlice';
 import {selectApprovedSpas} from '../../store/selectors';
 import {radii, spacing, type Theme} from '../../theme';
 import {formatBookingTime} from '../../utils/bookings';

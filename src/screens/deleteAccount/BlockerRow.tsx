@@ -6,7 +6,7 @@ import {ExplanationRow} from '../../components/ExplanationRow';
 import type {IconName} from '../../components/Icon';
 import {useOpenLegalPage} from '../../hooks/useOpenLegalPage';
 import {useAppDispatch} from '../../store/hooks';
-import {sosSheetOpened} from '../../store/sosSheetSlice';
+import {sosSheetOpened} from '../../store/sos/sosSheetSlice';
 import {CallSpaButton} from '../joinSpa/CallSpaButton';
 
 interface BlockerRowProps {

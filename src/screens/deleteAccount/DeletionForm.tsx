@@ -10,7 +10,7 @@ import {TextField} from '../../components/TextField';
 import {showToast} from '../../components/toasts';
 import {getErrorMessage} from '../../i18n/errorMessage';
 import {useAppDispatch} from '../../store/hooks';
-import {clearSession} from '../../store/sessionThunks';
+import {clearSession} from '../../store/session/sessionThunks';
 import {spacing} from '../../theme';
 
 interface DeletionFormProps {

@@ -6,7 +6,7 @@ import {
   type AppearancePreference,
   appearanceSelected,
   selectAppearancePreference,
-} from '../../store/preferencesSlice';
+} from '../../store/preferences/preferencesSlice';
 
 const OPTIONS: AppearancePreference[] = ['system', 'light', 'dark'];
 

@@ -10,7 +10,7 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
   languageSelected,
   selectLanguagePreference,
-} from '../../store/preferencesSlice';
+} from '../../store/preferences/preferencesSlice';
 
 const OPTIONS: LanguagePreference[] = ['system', ...APP_LANGUAGES];
 

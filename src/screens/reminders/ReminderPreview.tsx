@@ -8,7 +8,7 @@ import {useLocale} from '../../context/LocaleProvider';
 import {useServices} from '../../context/ServicesProvider';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppSelector} from '../../store/hooks';
-import {buildReminders} from '../../store/reminders';
+import {buildReminders} from '../../store/reminders/reminders';
 import {selectBookings, selectHasSeveralSpas} from '../../store/selectors';
 import {spacing} from '../../theme';
 import {ReminderBanner} from './ReminderBanner';

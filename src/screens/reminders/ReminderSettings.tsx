@@ -8,7 +8,7 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
   reminderLeadSelected,
   selectReminderLeadMin,
-} from '../../store/preferencesSlice';
+} from '../../store/preferences/preferencesSlice';
 import {LeadTimePicker} from './LeadTimePicker';
 import {PermissionNotice} from './PermissionNotice';
 import {ReminderPreview} from './ReminderPreview';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {MenuRow} from '../../components/MenuRow';
 import {formatDuration} from '../../i18n/duration';
 import {useAppSelector} from '../../store/hooks';
-import {selectReminderLeadMin} from '../../store/preferencesSlice';
+import {selectReminderLeadMin} from '../../store/preferences/preferencesSlice';
 
 export const RemindersRow = () => {
   const {t} = useTranslation(['navigation', 'common']);

@@ -7,7 +7,7 @@ import {
   getAlertStage,
   isLocationShared,
   type LocalAlert,
-} from '../../store/sosAlerts';
+} from '../../store/sos/sosAlerts';
 import {radii, spacing, type Theme} from '../../theme';
 import {ProgressStep, type ProgressStepProps} from './ProgressStep';
 

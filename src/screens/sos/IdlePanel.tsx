@@ -8,7 +8,7 @@ import {SheetHeader} from '../../components/SheetHeader';
 import {SpaSwitcher} from '../../components/SpaSwitcher';
 import {useSelectedSpa} from '../../hooks/useSelectedSpa';
 import {useAppDispatch} from '../../store/hooks';
-import {sosRaised} from '../../store/sosSlice';
+import {sosRaised} from '../../store/sos/sosSlice';
 import {EmergencyCallButton} from './EmergencyCallButton';
 import {HoldButton} from './HoldButton';
 import {LocationOffer} from './LocationOffer';

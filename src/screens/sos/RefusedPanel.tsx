@@ -8,8 +8,8 @@ import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {getErrorMessage} from '../../i18n/errorMessage';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectIsApproved} from '../../store/selectors';
-import type {LocalAlert} from '../../store/sosAlerts';
-import {sosSheetOpened} from '../../store/sosSheetSlice';
+import type {LocalAlert} from '../../store/sos/sosAlerts';
+import {sosSheetOpened} from '../../store/sos/sosSheetSlice';
 import {EmergencyCallButton} from './EmergencyCallButton';
 
 interface RefusedPanelProps {

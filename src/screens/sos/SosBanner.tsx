@@ -6,9 +6,15 @@ import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import {useStyles} from '../../context/AppThemeProvider';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {getAlertStage} from '../../store/sosAlerts';
-import {selectIsSosSheetOpen, sosSheetOpened} from '../../store/sosSheetSlice';
-import {selectCurrentAlert, selectHasUnsentAlert} from '../../store/sosSlice';
+import {getAlertStage} from '../../store/sos/sosAlerts';
+import {
+  selectIsSosSheetOpen,
+  sosSheetOpened,
+} from '../../store/sos/sosSheetSlice';
+import {
+  selectCurrentAlert,
+  selectHasUnsentAlert,
+} from '../../store/sos/sosSlice';
 import {sizes, spacing, type Theme} from '../../theme';
 
 /** Shows an active alert, or a closure that is still unsent, while the sheet is closed. */

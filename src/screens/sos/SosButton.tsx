@@ -6,7 +6,7 @@ import {Touchable} from '../../components/Touchable';
 import {useStyles} from '../../context/AppThemeProvider';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectIsApproved} from '../../store/selectors';
-import {sosSheetOpened} from '../../store/sosSheetSlice';
+import {sosSheetOpened} from '../../store/sos/sosSheetSlice';
 import {
   fontFamilies,
   MAX_BAR_FONT_SCALE,

@@ -7,8 +7,11 @@ import {api} from '../../api';
 import {Sheet} from '../../components/Sheet';
 import {SheetContent} from '../../components/SheetContent';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectIsSosSheetOpen, sosSheetClosed} from '../../store/sosSheetSlice';
-import {selectCurrentAlert} from '../../store/sosSlice';
+import {
+  selectIsSosSheetOpen,
+  sosSheetClosed,
+} from '../../store/sos/sosSheetSlice';
+import {selectCurrentAlert} from '../../store/sos/sosSlice';
 import {ActivePanel} from './ActivePanel';
 import {IdlePanel} from './IdlePanel';
 import {RefusedPanel} from './RefusedPanel';

@@ -1,15 +1,14 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {type ComponentRef, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView} from 'react-native';
 
 import {api} from '../../api';
-import {FilterChip} from '../../components/FilterChip';
+import {FilterChipGroup} from '../../components/FilterChipGroup';
 import {Screen} from '../../components/Screen';
 import {UnsavedChangesGuard} from '../../components/UnsavedChangesGuard';
 import {useContentStyle} from '../../hooks/useContentStyle';
 import type {RootRoutes} from '../../navigation/routes';
-import {spacing} from '../../theme';
 import {ConflictSheet} from '../availability/ConflictSheet';
 import {HoursCard} from './HoursCard';
 import {MonthCalendar} from './MonthCalendar';
@@ -67,19 +66,13 @@ export const TimeOffEditorScreen = ({
   return (
     <Screen>
       <ScrollView ref={scrollRef} contentContainerStyle={contentStyle}>
-        <View
-          role="radiogroup"
-          aria-label={t('kinds.label')}
-          style={styles.kinds}>
-          {OVERRIDE_KINDS.map(option => (
-            <FilterChip
-              key={option}
-              label={t(`kinds.${option}`)}
-              isSelected={option === kind}
-              onSelect={() => draft.setKind(option)}
-            />
-          ))}
-        </View>
+        <FilterChipGroup
+          label={t('kinds.label')}
+          options={OVERRIDE_KINDS}
+          selectedOption={kind}
+          getLabel={option => t(`kinds.${option}`)}
+          onSelect={draft.setKind}
+        />
         <MonthCalendar
           today={today}
           selection={input}
@@ -120,12 +113,3 @@ export const TimeOffEditorScreen = ({
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  kinds: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginTop: -spacing.xs,
-  },
-});

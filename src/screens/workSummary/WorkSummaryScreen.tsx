@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {FilterChip} from '../../components/FilterChip';
+import {FilterChipGroup} from '../../components/FilterChipGroup';
 import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
@@ -40,21 +40,13 @@ export const WorkSummaryScreen = () => {
       <LastUpdatedBanner query={query} />
       <ScrollContent refreshControl={refreshControl}>
         <View style={[styles.row, styles.filters]}>
-          <View
-            role="radiogroup"
-            aria-label={t('periodLabel')}
-            style={styles.row}>
-            {PERIOD_UNITS.map(unit => (
-              <FilterChip
-                key={unit}
-                label={t(`units.${unit}`)}
-                isSelected={unit === period.unit}
-                onSelect={() =>
-                  setPeriod(changePeriodUnit(period, unit, today))
-                }
-              />
-            ))}
-          </View>
+          <FilterChipGroup
+            label={t('periodLabel')}
+            options={PERIOD_UNITS}
+            selectedOption={period.unit}
+            getLabel={unit => t(`units.${unit}`)}
+            onSelect={unit => setPeriod(changePeriodUnit(period, unit, today))}
+          />
           {spas.length > 1 && (
             <SpaFilter spas={spas} selectedSpa={spa} onSelect={setSpaId} />
           )}

@@ -182,3 +182,8 @@ button.tonal {
 button.destructive {
   background: var(--error);
 }
+
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 1px;
+}

@@ -1,9 +1,0 @@
-import type {RootState} from './rootReducer';
-import {selectProfile} from './selectors';
-import {selectIsSosSheetOpen} from './sosSheetSlice';
-import {selectCurrentAlert} from './sosSlice';
-
-/** While it is true, the app makes no sound and shows no prompt. */
-export const selectIsSosInUse = (state: RootState): boolean =>
-  selectIsSosSheetOpen(state) ||
-  Boolean(selectCurrentAlert(state) ?? selectProfile(state)?.activeSosId);
