@@ -1,10 +1,11 @@
-"""The console's buttons. Each takes a record id and calls the same service as the partner API."""
+"""The console's buttons. Those that act as a partner call the same service as the partner API."""
 
 import random
 from collections.abc import Callable
 from datetime import timedelta
 from functools import partial
 
+from django.db import transaction
 from django.utils import timezone
 
 from bookings.models import OPEN_STATUSES, Booking, BookingStatus
@@ -12,6 +13,7 @@ from bookings.services import update_booking
 from checkin.qr_payload import encode_qr_payload
 from checkin.services import check_in_by_scan
 from core.errors import ApiError, Reason
+from core.rate_limits import lock_attempt_log
 from dev.sample_bookings import create_sample_booking
 from dev.sample_data import REVIEWS, SERVICES
 from memberships.services import decide_membership
@@ -88,6 +90,13 @@ def acknowledge_sos(alert_id: str) -> None:
     acknowledge_alert(alert=SosAlert.objects.get(id=alert_id))
 
 
+@transaction.atomic
+def clear_sign_in_limits(phone: str) -> None:
+    """Delete the code requests and the failed verifications that are counted for `phone`."""
+    for action in ("send_sign_in_code", "verify_sign_in_code"):
+        lock_attempt_log(action=action, subject=phone).delete()
+
+
 ACTIONS: dict[str, Callable[[str], None]] = {
     "approve_membership": partial(set_membership_status, status=MembershipStatus.APPROVED),
     "reject_membership": partial(set_membership_status, status=MembershipStatus.REJECTED),
@@ -102,4 +111,5 @@ ACTIONS: dict[str, Callable[[str], None]] = {
     "post_review": post_review,
     "toggle_pending_refund": toggle_pending_refund,
     "acknowledge_sos": acknowledge_sos,
+    "clear_sign_in_limits": clear_sign_in_limits,
 }

@@ -1,3 +1,4 @@
+from accounts.throttles import count_code_request
 from bookings.models import Booking
 from bookings.tests.factories import create_booking
 from checkin.tests.requests import issue_token
@@ -31,6 +32,16 @@ def test_scan_checks_the_booking_in(client, therapist_client, membership):
     run_action(client, "scan_qr_code", booking)
 
     assert reload_record(booking).status == "checked_in"
+
+
+def test_clearing_sign_in_limits_allows_another_code(client, db):
+    phone = "+14155550132"
+    count_code_request(phone)
+
+    client.post("/dev/actions", {"action": "clear_sign_in_limits", "id": phone})
+
+    response = client.post("/auth/code", {"phone": phone}, content_type="application/json")
+    assert response.status_code == 200
 
 
 def test_refusal_is_shown(client, membership):

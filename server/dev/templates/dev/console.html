@@ -78,7 +78,11 @@
 
 <h2>Text messages</h2>
 {% for message in sms_messages %}
-<p><strong>{{ message.to }}</strong><br>{{ message.text|urlize }}</p>
+<form method="post" action="/dev/actions">
+  {% csrf_token %}<input type="hidden" name="id" value="{{ message.to }}">
+  <p><strong>{{ message.to }}</strong><br>{{ message.text|urlize }}</p>
+  <button name="action" value="clear_sign_in_limits" class="tonal">Clear sign-in limits</button>
+</form>
 {% empty %}
 <p class="secondary">The fake gateway has sent nothing.</p>
 {% endfor %}
