@@ -2,6 +2,7 @@ import {execSync} from 'node:child_process';
 
 import {defineConfig} from '@playwright/test';
 
+import type {VariantOptions} from './dev/screenshots/support/test';
 import {
   PREVIEW_PORT,
   SERVER_ENVIRONMENT,
@@ -15,8 +16,25 @@ const findChromium = () =>
     .toString()
     .trim();
 
-export default defineConfig({
-  testDir: 'e2e',
+export const PREVIEW_SERVER = {
+  name: 'preview',
+  command: `npx vite build dev/preview && npx vite preview dev/preview --port ${PREVIEW_PORT}`,
+  cwd: __dirname,
+  env: {PUBLIC_URL: SERVER_URL},
+  port: PREVIEW_PORT,
+  timeout: 180_000,
+};
+
+export default defineConfig<VariantOptions>({
+  projects: [
+    {name: 'e2e', testDir: 'e2e'},
+    {
+      name: 'accessibility',
+      testDir: 'dev/screenshots/scenarios',
+      testMatch: '*.ts',
+      use: {inspection: 'accessibility', colorSchemes: ['light', 'dark']},
+    },
+  ],
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
@@ -51,12 +69,6 @@ export default defineConfig({
       wait: {stdout: /\[queues\]/},
       timeout: 180_000,
     },
-    {
-      name: 'preview',
-      command: `npx vite build dev/preview && npx vite preview dev/preview --port ${PREVIEW_PORT}`,
-      env: {PUBLIC_URL: SERVER_URL},
-      port: PREVIEW_PORT,
-      timeout: 180_000,
-    },
+    PREVIEW_SERVER,
   ],
 });

@@ -34,6 +34,8 @@ export class InMemoryApi {
   failureMode: FailureMode = 'none';
   /** Refusals by route, such as `POST /memberships`. */
   readonly refusals = new Map<string, Refusal>();
+  /** Routes that never respond, for loading and busy states. */
+  readonly pendingRoutes = new Set<string>();
   readonly records: ApiRecords;
   private readonly requests: ReceivedRequest[] = [];
   private readonly listeners = new Set<(request: ReceivedRequest) => void>();
@@ -66,6 +68,9 @@ export class InMemoryApi {
     }
 
     const request = parseRequest(config);
+    if (this.pendingRoutes.has(request.route)) {
+      return new Promise(() => {});
+    }
     const {status, body} = this.handleRequest(request);
     this.listeners.forEach(listener => listener(request));
     if (this.failureMode === 'lostResponse') {

@@ -6,7 +6,7 @@ import {createLogger, defineConfig, type Plugin} from 'vite';
 
 const SERVER_URL = process.env.PUBLIC_URL ?? 'http://127.0.0.1:8000';
 
-const PAGES = ['index.html', 'stand-in.html'];
+const PAGES = ['index.html', 'screenshots.html', 'stand-in.html'];
 
 // The `.web` extensions select the browser builds that some libraries ship.
 const EXTENSIONS = [

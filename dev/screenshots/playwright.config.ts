@@ -1,0 +1,32 @@
+import {defineConfig} from '@playwright/test';
+
+import baseConfig, {PREVIEW_SERVER} from '../../playwright.config';
+import {LARGE_PHONE, SMALL_PHONE, UNSCROLLED_PHONE} from './support/phones';
+import type {VariantOptions} from './support/test';
+
+export default defineConfig<VariantOptions>({
+  ...baseConfig,
+  testDir: 'scenarios',
+  testMatch: '*.ts',
+  outputDir: '../../build/screenshot-failures',
+  reporter: 'dot',
+  webServer: {...PREVIEW_SERVER, reuseExistingServer: true},
+  projects: [
+    {
+      name: 'default',
+      use: {
+        phones: [LARGE_PHONE, SMALL_PHONE],
+        colorSchemes: ['light', 'dark'],
+      },
+    },
+    {
+      name: 'long-names',
+      use: {phones: [UNSCROLLED_PHONE], hasLongNames: true},
+    },
+    {name: 'spanish', use: {phones: [SMALL_PHONE], locale: 'es-US'}},
+    {
+      name: 'large-text',
+      use: {phones: [LARGE_PHONE, UNSCROLLED_PHONE], fontScale: 2},
+    },
+  ],
+});
