@@ -461,6 +461,8 @@ paths:
   /bookings:
     get:
       operationId: listBookings
+      description: List the schedule, or answer 304 if `If-None-Match` holds its current
+        `ETag`.
       parameters:
       - in: query
         name: from
@@ -487,6 +489,8 @@ paths:
               schema:
                 $ref: '#/components/schemas/BookingList'
           description: ''
+        '304':
+          description: No response body
         4XX:
           content:
             application/json:

@@ -3,9 +3,9 @@ from django.contrib.postgres.fields import DateTimeRangeField, RangeOperators
 from django.db import models
 from django.db.models import Func, Q
 
-from core.models import BaseModel
 from spas.models import Spa
 from therapists.models import Therapist
+from therapists.schedule_version import ScheduleRecord
 
 
 class BookingStatus(models.TextChoices):
@@ -26,7 +26,7 @@ class CheckInMethod(models.TextChoices):
     CODE = "code"
 
 
-class Booking(BaseModel):
+class Booking(ScheduleRecord):
     spa = models.ForeignKey(Spa, on_delete=models.PROTECT, related_name="bookings")
     therapist = models.ForeignKey(Therapist, on_delete=models.PROTECT, related_name="bookings")
     external_id = models.CharField(max_length=100, help_text="The id in the spa's own system.")

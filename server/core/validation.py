@@ -1,13 +1,13 @@
-from typing import Any, TypeVar
+from typing import Any, TypeVar, cast
 
-from django.db.models import Model, QuerySet
+from django.db.models import QuerySet
 from django_filters import FilterSet
 from djangorestframework_camel_case.util import underscoreize
 from rest_framework.exceptions import ValidationError
 from rest_framework.request import Request
 from rest_framework.serializers import Serializer
 
-ModelT = TypeVar("ModelT", bound=Model)
+QuerySetT = TypeVar("QuerySetT", bound=QuerySet[Any])
 
 
 def validate_body(request: Request, serializer_class: type[Serializer]) -> dict[str, Any]:
@@ -26,10 +26,10 @@ def _validate_data(data: Any, serializer_class: type[Serializer]) -> dict[str, A
 
 
 def apply_filters(
-    request: Request, filterset_class: type[FilterSet], queryset: QuerySet[ModelT]
-) -> QuerySet[ModelT]:
+    request: Request, filterset_class: type[FilterSet], queryset: QuerySetT
+) -> QuerySetT:
     """Return `queryset` filtered by the request's validated query parameters."""
     filterset = filterset_class(request.query_params, queryset)
     if not filterset.is_valid():
         raise ValidationError({name: list(errors) for name, errors in filterset.errors.items()})
-    return filterset.qs
+    return cast(QuerySetT, filterset.qs)

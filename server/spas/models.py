@@ -8,6 +8,7 @@ from django.db.models import Q
 from core.models import BaseModel
 from spas.search import normalize_search_text
 from therapists.models import Therapist
+from therapists.schedule_version import ScheduleRecord
 
 MAX_WEBHOOK_URL_LENGTH = 500
 
@@ -60,7 +61,7 @@ class MembershipStatus(models.TextChoices):
     REMOVED = "removed"
 
 
-class Membership(BaseModel):
+class Membership(ScheduleRecord):
     """One join request and its outcome. Asking again creates another row."""
 
     therapist = models.ForeignKey(Therapist, on_delete=models.CASCADE, related_name="memberships")

@@ -1,4 +1,5 @@
-from uuid import UUID
+from typing import Any
+from uuid import UUID, uuid4
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
@@ -45,9 +46,15 @@ class Therapist(models.Model):
     )
     created_at = models.DateTimeField(default=timezone.now, editable=False)
     deleted_at = models.DateTimeField(null=True, blank=True)
+    schedule_version = models.UUIDField(default=uuid4, editable=False)
 
     def __str__(self) -> str:
         return self.display_name
+
+    def save(self, **kwargs: Any) -> None:
+        # Writing back the loaded value could undo a renewal by `therapists.schedule_version`.
+        self.schedule_version = uuid4()
+        super().save(**kwargs)
 
 
 def get_photo_path(photo_id: UUID) -> str:

@@ -5,8 +5,11 @@ import pytest
 from django.utils import timezone
 
 from bookings.models import Booking
+from bookings.tests.factories import create_booking
+from core.tests.helpers import reload_record
 from dev.seed import MIDDAY_HOURS, seed_database, select_midday_timezone
 from spas.models import Spa
+from spas.tests.factories import MembershipFactory
 
 
 @pytest.mark.parametrize("month", [1, 7])
@@ -39,3 +42,13 @@ def test_second_run_adds_no_spas(db, clock):
     seed_database(preferred_timezone="UTC")
 
     assert Spa.objects.count() == expected_count
+
+
+def test_second_run_renews_the_schedule_version_of_any_member(db, clock):
+    seed_database(preferred_timezone="UTC")
+    therapist = create_booking(MembershipFactory(spa=Spa.objects.first())).therapist
+    previous_version = reload_record(therapist).schedule_version
+
+    seed_database(preferred_timezone="America/Chicago")
+
+    assert reload_record(therapist).schedule_version != previous_version
