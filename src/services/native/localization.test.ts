@@ -1,4 +1,4 @@
-import {getLocales} from 'react-native-localize';
+import {getCountry, getLocales} from 'react-native-localize';
 
 import {localization} from './localization';
 
@@ -8,6 +8,20 @@ jest.mock('react-native-localize', () => ({
   getTimeZone: jest.fn(),
   uses24HourClock: jest.fn(),
 }));
+
+beforeEach(() => {
+  getCountry.mockReturnValue('ES');
+});
+
+test('Latin America has its BCP 47 region code', () => {
+  getLocales.mockReturnValue([{languageTag: 'es-UN'}]);
+  getCountry.mockReturnValue('UN');
+
+  expect(localization.getLocale()).toMatchObject({
+    languageTag: 'es-419',
+    countryCode: '419',
+  });
+});
 
 test.each([
   [['ca-ES', 'es-ES', 'en-GB'], 'es-ES'],

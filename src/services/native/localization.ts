@@ -16,10 +16,14 @@ const getPreferredLanguageTag = (): string => {
   );
 };
 
+// The library reports Latin America as "UN", for which Intl would use the formats of Spain.
+const restoreRegionCode = (code: string): string =>
+  code.replace(/\bUN$/, '419');
+
 export const localization: Localization = {
   getLocale: () => ({
-    languageTag: getPreferredLanguageTag(),
-    countryCode: getCountry(),
+    languageTag: restoreRegionCode(getPreferredLanguageTag()),
+    countryCode: restoreRegionCode(getCountry()),
     timeZone: getTimeZone(),
     uses24HourClock: uses24HourClock(),
   }),
