@@ -9,13 +9,15 @@ import {formatISO} from 'date-fns/formatISO';
 import {parseISO} from 'date-fns/parseISO';
 import {toZonedTime} from 'date-fns-tz/toZonedTime';
 
+import {resolveTimeZone} from './timeZones';
+
 const formatIsoDate = (localDate: Date): string =>
   formatISO(localDate, {representation: 'date'});
 
 // Memoized, because the schedule asks for the current date once per booking.
 export const getDateInZone = lruMemoize(
   (time: number, timeZone: string): string =>
-    formatIsoDate(toZonedTime(time, timeZone)),
+    formatIsoDate(toZonedTime(time, resolveTimeZone(timeZone))),
   {maxSize: 8},
 );
 

@@ -2,6 +2,7 @@ import {minutesInHour, secondsInMinute} from 'date-fns/constants';
 
 import type {Locale} from '../services/Localization';
 import {getDateTimeFormat, getNumberFormat} from './intl';
+import {resolveTimeZone} from './timeZones';
 
 const DATE_STYLES = {
   /** Jan 8 */
@@ -41,7 +42,7 @@ export const formatTime = (
     hour: locale.uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
     hourCycle: locale.uses24HourClock ? 'h23' : 'h12',
-    timeZone,
+    timeZone: resolveTimeZone(timeZone),
   }).format(time);
 
 /** The short name of `timeZone`, or undefined when its clocks agree with the device's. */
@@ -58,7 +59,7 @@ export const getForeignZoneName = (
   }
   return getDateTimeFormat(locale.languageTag, {
     hour: 'numeric',
-    timeZone,
+    timeZone: resolveTimeZone(timeZone),
     timeZoneName: 'short',
   })
     .format(time)
