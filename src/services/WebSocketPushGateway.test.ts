@@ -75,6 +75,7 @@ test('a socket that never subscribes is replaced', () => {
 });
 
 test('an idle socket sends a keep-alive frame', () => {
+  sockets[0].onopen();
   receiveEvent(SUBSCRIBED_EVENT);
 
   jest.advanceTimersByTime(45_000);

@@ -37,13 +37,16 @@ export const createWebSocketPushGateway = (apiUrl: string): PushGateway => {
       () => scheduleRetry(accessToken),
       SUBSCRIPTION_TIMEOUT_MS,
     );
-    // The server ignores this frame. Only a write makes a half-open connection fail.
-    const keepAliveTimer = setInterval(
-      () => socket.send('{}'),
-      KEEP_ALIVE_INTERVAL_MS,
-    );
+    let keepAliveTimer: ReturnType<typeof setInterval> | undefined;
 
-    socket.onopen = () => socket.send(JSON.stringify({accessToken}));
+    socket.onopen = () => {
+      socket.send(JSON.stringify({accessToken}));
+      // The server ignores this frame. Only a write makes a half-open connection fail.
+      keepAliveTimer = setInterval(
+        () => socket.send('{}'),
+        KEEP_ALIVE_INTERVAL_MS,
+      );
+    };
     socket.onmessage = ({data}) => {
       clearTimeout(subscriptionTimer);
       retryCount = 0;
