@@ -18,6 +18,15 @@ test('a page opens in the in-app browser', async () => {
   expect(InAppBrowser.open).toHaveBeenCalledWith(PAGE_URL, expect.anything());
 });
 
+test('the in-app browser opens as an animated sheet', async () => {
+  InAppBrowser.isAvailable.mockResolvedValue(true);
+
+  await browser.openPage(PAGE_URL);
+
+  const [, options] = InAppBrowser.open.mock.lastCall;
+  expect(options).toMatchObject({animated: true, modalEnabled: true});
+});
+
 test("without Custom Tabs, a page opens in the phone's browser", async () => {
   InAppBrowser.isAvailable.mockResolvedValue(false);
 

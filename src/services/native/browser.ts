@@ -12,6 +12,9 @@ export const browser: Browser = {
       return;
     }
     await InAppBrowser.open(url, {
+      // The library discards all of its defaults when it receives any option.
+      animated: true,
+      modalEnabled: true,
       dismissButtonStyle: 'close',
       preferredBarTintColor: lightTheme.colors.brand,
       preferredControlTintColor: lightTheme.colors.onBrand,

@@ -37,13 +37,26 @@ test('setItem rejects when the library reports a failure', async () => {
   );
 });
 
+test("clear keeps another library's item", async () => {
+  Keychain.getAllGenericPasswordServices.mockResolvedValue([
+    'com.firebase.FIRInstallations.installations',
+  ]);
+
+  await keystore.clear();
+
+  expect(Keychain.resetGenericPassword).not.toHaveBeenCalled();
+});
+
 test('clear removes every key', async () => {
-  Keychain.getAllGenericPasswordServices.mockResolvedValue(['first', 'second']);
+  Keychain.getAllGenericPasswordServices.mockResolvedValue([
+    'vetiver.first',
+    'vetiver.second',
+  ]);
 
   await keystore.clear();
 
   expect(Keychain.resetGenericPassword.mock.calls).toEqual([
-    [{service: 'first'}],
-    [{service: 'second'}],
+    [{service: 'vetiver.first'}],
+    [{service: 'vetiver.second'}],
   ]);
 });

@@ -9,15 +9,20 @@ import {
 
 import type {KeyValueStorage} from '../KeyValueStorage';
 
+// On iOS, the library also lists the items of other SDKs, such as Firebase's installation id.
+const SERVICE_PREFIX = 'vetiver.';
+
 export const keystore: KeyValueStorage = {
   async getItem(key) {
-    const credentials = await getGenericPassword({service: key});
+    const credentials = await getGenericPassword({
+      service: SERVICE_PREFIX + key,
+    });
     return credentials ? credentials.password : null;
   },
 
   async setItem(key, value) {
     const result = await setGenericPassword(key, value, {
-      service: key,
+      service: SERVICE_PREFIX + key,
       // Readable while the screen is locked, and never restored to another device.
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
@@ -28,11 +33,15 @@ export const keystore: KeyValueStorage = {
   },
 
   async removeItem(key) {
-    await resetGenericPassword({service: key});
+    await resetGenericPassword({service: SERVICE_PREFIX + key});
   },
 
   async clear() {
-    const keys = await getAllGenericPasswordServices();
-    await Promise.all(keys.map(key => keystore.removeItem(key)));
+    const services = await getAllGenericPasswordServices();
+    await Promise.all(
+      services
+        .filter(service => service.startsWith(SERVICE_PREFIX))
+        .map(service => resetGenericPassword({service})),
+    );
   },
 };
