@@ -1,6 +1,11 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {Suspense, use} from 'react';
-import {AppRegistry, DevSettings, TurboModuleRegistry} from 'react-native';
+import {
+  AppRegistry,
+  DevSettings,
+  LogBox,
+  TurboModuleRegistry,
+} from 'react-native';
 
 import {App} from '../App';
 import {name as appName} from '../app.json';
@@ -10,6 +15,9 @@ import {StandInApp} from './standIn/StandInApp';
 
 const DEV_SERVER_PORT = 8000;
 const BACKEND_KEY = 'backend';
+
+// @gorhom/bottom-sheet causes this harmless warning whenever a sheet opens.
+LogBox.ignoreLogs(['[Reanimated] Dependencies should only be used on the web']);
 
 const devStorage = createAsyncStorage('vetiver-dev');
 
