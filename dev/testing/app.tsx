@@ -106,6 +106,12 @@ export const setAppState = async (
   await settleApp();
 };
 
+/** Leaves the app, which completes every delayed write, and returns all unencrypted storage. */
+export const readStoredText = async ({storage}: Device['services']) => {
+  await setAppState('background');
+  return [...storage.items.values()].join();
+};
+
 export const pressControl = async (role: string, name: string | RegExp) => {
   await userEvent.press(screen.getByRole(role, {name}));
   await settleApp();
