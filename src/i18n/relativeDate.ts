@@ -1,9 +1,7 @@
 import type {Locale} from '../services/Localization';
-import {countDaysBetween} from '../utils/spaTime';
+import {countDaysBetween, getYear} from '../utils/spaTime';
 import {formatDate} from '../utils/timeFormat';
 import {i18next} from '.';
-
-const getYear = (date: string): number => new Date(date).getUTCFullYear();
 
 /** Formats a `YYYY-MM-DD` date as `Today`, `Yesterday`, `Jan 5` or, in another year, `Dec 28, 2026`. */
 export const formatRelativeDate = (

@@ -6,6 +6,7 @@ import {lruMemoize} from '@reduxjs/toolkit';
 import {addDays} from 'date-fns/addDays';
 import {millisecondsInDay} from 'date-fns/constants';
 import {formatISO} from 'date-fns/formatISO';
+import {getISODay} from 'date-fns/getISODay';
 import {parseISO} from 'date-fns/parseISO';
 import {toZonedTime} from 'date-fns-tz/toZonedTime';
 
@@ -26,3 +27,9 @@ export const addDaysToDate = (date: string, dayCount: number): string =>
 
 export const countDaysBetween = (startDate: string, endDate: string): number =>
   (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+
+export const getYear = (date: string): string => date.slice(0, 'YYYY'.length);
+
+/** 0 is Monday. */
+export const getWeekday = (date: string): number =>
+  getISODay(parseISO(date)) - 1;

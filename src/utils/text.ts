@@ -13,3 +13,7 @@ export const normalizeSearchText = (text: string): string =>
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .trim();
+
+/** For a date that starts a heading. Intl returns Spanish weekdays and months in lower case. */
+export const capitalizeFirstLetter = (text: string): string =>
+  text.charAt(0).toUpperCase() + text.slice(1);
