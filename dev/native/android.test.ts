@@ -72,6 +72,10 @@ describe('manifest', () => {
     expect(application.getAttribute('android:allowBackup')).toBe('false');
   });
 
+  test('does not mirror the layout on a right-to-left phone', () => {
+    expect(application.getAttribute('android:supportsRtl')).toBe('false');
+  });
+
   test('handles vetiver:// links', () => {
     const data = application.getElementsByTagName('data').item(0);
 

@@ -46,6 +46,10 @@ describe('Info.plist', () => {
     expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['vetiver']);
   });
 
+  test('lets the dialer ask whether the device can make calls', () => {
+    expect(info.LSApplicationQueriesSchemes).toEqual(['tel']);
+  });
+
   test('registers the icon font and every text font', () => {
     expect(info.UIAppFonts).toEqual([
       'MaterialDesignIcons.ttf',

@@ -53,6 +53,7 @@
     </queries>
 
     <!-- React Native's Gradle plugin sets usesCleartextTraffic to true in debug builds only. -->
+    <!-- With supportsRtl, a phone set to Arabic or Hebrew would mirror the English screens. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -61,9 +62,10 @@
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:localeConfig="@xml/locale_config"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:supportsRtl">
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
