@@ -22,6 +22,12 @@ const updateTherapist = (
   return records.therapist;
 };
 
+// React Native's FormData has no `get`, and holds a file as an object with a `uri`.
+const getPhotoUrl = (form: FormData): string => {
+  const [photo] = form.getAll('photo') as [Blob | {uri: string}];
+  return 'uri' in photo ? photo.uri : URL.createObjectURL(photo);
+};
+
 export const profileRoutes: Routes = {
   'POST /therapists': ({
     records,
@@ -45,7 +51,7 @@ export const profileRoutes: Routes = {
     body,
   }: RouteRequest<FormData>): Therapist =>
     updateTherapist(records, {
-      photoUrl: URL.createObjectURL(body.get('photo') as Blob),
+      photoUrl: getPhotoUrl(body),
     }),
 
   'DELETE /therapists/me/photo': ({records}: RouteRequest): Therapist =>
