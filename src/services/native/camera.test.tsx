@@ -38,6 +38,16 @@ test('a capture before the view has loaded is rejected', async () => {
   await expect(viewfinder.capturePhoto()).rejects.toThrow('mounted camera');
 });
 
+test('a capture that never settles times out', async () => {
+  const {viewfinder, viewProps} = await renderViewfinder();
+  viewProps.ref.current = {capture: () => new Promise(() => {})};
+
+  const capture = viewfinder.capturePhoto();
+  jest.advanceTimersByTime(10_000);
+
+  await expect(capture).rejects.toThrow('timed out');
+});
+
 test('missing hardware is reported', async () => {
   const {viewProps, onError} = await renderViewfinder();
 

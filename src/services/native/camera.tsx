@@ -6,7 +6,11 @@ import {
   CameraType,
 } from 'react-native-camera-kit';
 
+import {applyTimeout} from '../../utils/timeout';
 import type {Camera, ViewfinderProps} from '../Camera';
+
+// On Android, a capture that starts before the camera is ready never settles.
+const CAPTURE_TIMEOUT_MS = 10_000;
 
 const Viewfinder = ({ref, facing, onError}: ViewfinderProps) => {
   const cameraRef = useRef<CameraApi>(null);
@@ -16,7 +20,10 @@ const Viewfinder = ({ref, facing, onError}: ViewfinderProps) => {
       if (!cameraRef.current) {
         throw new Error('capturePhoto requires a mounted camera view.');
       }
-      const {uri} = await cameraRef.current.capture();
+      const {uri} = await applyTimeout(
+        cameraRef.current.capture(),
+        CAPTURE_TIMEOUT_MS,
+      );
       return uri;
     },
   }));
