@@ -52,7 +52,9 @@ export const addSampleActivity = (records: ApiRecords): void => {
   for (const review of records.reviews.slice(0, 2).reverse()) {
     recordReviewActivity(records, review, {isRead: true});
   }
-  const booking = records.bookings.at(-1)!;
+  const booking = records.bookings.findLast(
+    ({status}) => status === 'confirmed',
+  )!;
   const previousStartAt = subHours(booking.startAt, 1).toISOString();
   recordBookingActivity(records, 'booking_assigned', booking, {
     startAt: previousStartAt,
