@@ -24,6 +24,32 @@ def test_search_finds_a_non_latin_name(therapist_client):
     assert search_names(therapist_client, q="лото") == ["Лотос"]
 
 
+def test_two_letters_match_only_the_start_of_a_word(therapist_client):
+    for name in ("Emerald", "Oak & Ember", "Temple"):
+        SpaFactory(name=name)
+
+    assert search_names(therapist_client, q="em") == ["Emerald", "Oak & Ember"]
+
+
+def test_one_ideograph_matches_inside_a_name(therapist_client):
+    SpaFactory(name="清雅")
+
+    assert search_names(therapist_client, q="雅") == ["清雅"]
+
+
+def test_word_and_matches_an_ampersand(therapist_client):
+    SpaFactory(name="Oak & Ember")
+
+    assert search_names(therapist_client, q="oak and ember") == ["Oak & Ember"]
+
+
+def test_word_and_is_searched_at_the_start_of_a_query(therapist_client):
+    SpaFactory(name="Andante")
+    SpaFactory(name="Cedar")
+
+    assert search_names(therapist_client, q="and") == ["Andante"]
+
+
 def test_inactive_spa_is_not_listed(therapist_client):
     SpaFactory(active=False)
 
