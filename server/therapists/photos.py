@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from typing import IO
 
@@ -10,9 +11,16 @@ MAX_MEGAPIXELS = 50
 MAX_SIDE_PX = 1024
 JPEG_QUALITY = 85
 
+# One thread, because the allocator keeps the freed pixel buffers of each thread that had some.
+_photo_executor = ThreadPoolExecutor(max_workers=1)
+
 
 def encode_profile_photo(file: IO[bytes]) -> bytes:
     """Return the image in `file` as an upright square JPEG without metadata."""
+    return _photo_executor.submit(_encode_jpeg, file).result()
+
+
+def _encode_jpeg(file: IO[bytes]) -> bytes:
     try:
         square = _decode_square(file)
     except Image.DecompressionBombError as error:
