@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from bookings.models import BookingStatus, CheckInMethod
 from core.fields import InstantField, MoneyField
-from core.serializers import ResponseSerializer
+from core.serializers import ColumnListSerializer, ResponseSerializer
 
 
 class BookingSerializer(ResponseSerializer):
@@ -32,4 +32,4 @@ class PartnerBookingSerializer(BookingSerializer):
 
 
 class BookingListSerializer(ResponseSerializer):
-    results = BookingSerializer(many=True)
+    results = ColumnListSerializer(child=BookingSerializer())

@@ -1,3 +1,6 @@
+from typing import Any, cast
+
+from django.db.models import QuerySet
 from rest_framework import serializers
 
 from core.errors import Reason
@@ -24,6 +27,22 @@ class ResponseSerializer(serializers.Serializer):
                 field.source = name
             fields[json_name] = field
         return fields
+
+
+class ColumnListSerializer(serializers.ListSerializer):
+    """Serializes a queryset without building model instances. Each child field must be a column."""
+
+    def to_representation(self, data: Any) -> list[Any]:
+        if not isinstance(data, QuerySet):
+            return super().to_representation(data)
+        fields = list(cast(serializers.Serializer, self.child).fields.values())
+        return [
+            {
+                field.field_name: None if value is None else field.to_representation(value)
+                for field, value in zip(fields, row, strict=True)
+            }
+            for row in data.values_list(*(str(field.source) for field in fields))
+        ]
 
 
 class ErrorSerializer(ResponseSerializer):

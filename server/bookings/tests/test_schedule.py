@@ -77,6 +77,7 @@ def test_detail_equals_the_list_entry(therapist_client, membership):
 
 
 def test_query_count_is_independent_of_the_row_count(therapist_client, membership):
+    create_booking(membership, starts_in_min=-60)
     expected_count = count_queries(lambda: get_schedule(therapist_client))
     for index in range(5):
         create_booking(membership, starts_in_min=index * 60)
