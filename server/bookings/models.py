@@ -27,8 +27,11 @@ class CheckInMethod(models.TextChoices):
 
 
 class Booking(ScheduleRecord):
-    spa = models.ForeignKey(Spa, on_delete=models.PROTECT, related_name="bookings")
-    therapist = models.ForeignKey(Therapist, on_delete=models.PROTECT, related_name="bookings")
+    # These two columns lead the indexes `unique_external_id` and `booking_schedule`.
+    spa = models.ForeignKey(Spa, on_delete=models.PROTECT, related_name="bookings", db_index=False)
+    therapist = models.ForeignKey(
+        Therapist, on_delete=models.PROTECT, related_name="bookings", db_index=False
+    )
     external_id = models.CharField(max_length=100, help_text="The id in the spa's own system.")
     client_id = models.CharField(max_length=100, help_text="The opaque id in the client app.")
     client_display_name = models.CharField()
@@ -75,6 +78,7 @@ class Booking(ScheduleRecord):
         ]
         indexes = [
             models.Index(name="booking_schedule", fields=["therapist", "service_date"]),
+            models.Index(name="booking_newest", fields=["created_at"]),
             models.Index(
                 name="booking_checked_in",
                 fields=["end_at"],

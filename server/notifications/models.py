@@ -41,7 +41,12 @@ class Delivery(BaseModel):
                 name="delivery_due",
                 fields=["next_attempt_at"],
                 condition=Q(status=DeliveryStatus.PENDING),
-            )
+            ),
+            models.Index(
+                name="delivery_unsent",
+                fields=["signing_secret"],
+                condition=~Q(status=DeliveryStatus.SENT),
+            ),
         ]
 
     def __str__(self) -> str:

@@ -1,5 +1,6 @@
 import csv
 from io import StringIO
+from zoneinfo import ZoneInfo
 
 from django.db.models import QuerySet
 
@@ -33,12 +34,23 @@ def render_bookings_csv(
     writer = csv.writer(output, delimiter=delimiter, quoting=csv.QUOTE_ALL)
     writer.writerow(HEADERS[language])
     money_field = MoneyField()
-    for booking in bookings.prefetch_related("spa").order_by("service_date", "start_at"):
+    rows = bookings.order_by("service_date", "start_at").values_list(
+        "service_date",
+        "start_at",
+        "spa__name",
+        "spa__timezone",
+        "service_name",
+        "duration_min",
+        "price_amount",
+        "currency",
+        named=True,
+    )
+    for booking in rows:
         writer.writerow(
             [
                 booking.service_date,
-                f"{booking.start_at.astimezone(booking.spa.zone_info):%H:%M}",
-                escape_cell_text(booking.spa.name),
+                f"{booking.start_at.astimezone(ZoneInfo(booking.spa__timezone)):%H:%M}",
+                escape_cell_text(booking.spa__name),
                 escape_cell_text(booking.service_name),
                 booking.duration_min,
                 money_field.to_representation(booking.price_amount).replace(".", decimal_separator),

@@ -7,6 +7,8 @@ from core.fields import CurrencyField, PhoneNumberField, SingleLineField
 from core.serializers import ResponseSerializer
 
 MAX_MANAGER_COUNT = 20
+# These two files are in the time zone directory, but phones do not know them as zones.
+TIMEZONE_NAMES = available_timezones() - {"Factory", "localtime"}
 
 
 class SpaManagerSerializer(serializers.Serializer):
@@ -34,8 +36,7 @@ class NewSpaSerializer(serializers.Serializer):
         return country_code.upper()
 
     def validate_timezone(self, name: str) -> str:
-        # These two files are in the time zone directory, but phones do not know them as zones.
-        if name not in available_timezones() - {"Factory", "localtime"}:
+        if name not in TIMEZONE_NAMES:
             raise serializers.ValidationError("Expected an IANA name, such as America/Chicago.")
         return name
 
