@@ -31,6 +31,10 @@ class ChildProcess:
     def address(self) -> str:
         return f"{LOOPBACK_ADDRESS}:{self.port}"
 
+    @property
+    def pid(self) -> int | None:
+        return self._process.pid if self._process else None
+
     def start(self) -> None:
         """Start the command, and wait until it listens if it has a `port`."""
         log_path = self.log_directory / f"{self.name}.log"

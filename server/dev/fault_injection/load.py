@@ -6,10 +6,10 @@ from concurrent.futures import ThreadPoolExecutor, as_completed
 from itertools import cycle
 
 from bookings.models import CheckInMethod
-from dev.cluster import Cluster
 from dev.fault_injection.client import RetryingClient
+from dev.fault_injection.cluster import Cluster
 from dev.fault_injection.records import CHECK_IN_CODE, CLIENT_ID, Member
-from dev.fault_injection.results import CheckResult
+from dev.results import CheckResult
 from partners.services import create_api_key
 
 CONCURRENT_CLIENT_COUNT = 8

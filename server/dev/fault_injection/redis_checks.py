@@ -9,11 +9,11 @@ import redis
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import ClientConnection, connect
 
-from dev.cluster import Cluster
 from dev.fault_injection.client import REQUEST_TIMEOUT_SEC
+from dev.fault_injection.cluster import Cluster
 from dev.fault_injection.records import Member
-from dev.fault_injection.results import CheckResult, check_equal
 from dev.processes import START_TIMEOUT_SEC, wait_until
+from dev.results import CheckResult, check_equal
 from notifications.services import BROKER_RETRY_DELAY_SEC
 
 # Longer than every Redis `socket_timeout` in the settings.

@@ -1,13 +1,14 @@
 from collections.abc import Iterator
 from pathlib import Path
 
-from dev.cluster import run_cluster
+from dev.fault_injection.cluster import run_cluster
 from dev.fault_injection.load import run_load
 from dev.fault_injection.records import create_members
 from dev.fault_injection.redis_checks import check_connections, check_sos_latencies
-from dev.fault_injection.results import CheckResult
 from dev.fault_injection.verification import check_deliveries_are_sent, verify_outcome
-from dev.fault_injection.webhook_receiver import run_webhook_receiver
+from dev.http_servers import run_server
+from dev.results import CheckResult
+from dev.webhook_receiver import WebhookReceiver
 from spas.serializers import MAX_MANAGER_COUNT
 
 SPA_COUNT = 50
@@ -16,7 +17,7 @@ MEMBERS_PER_SPA = 20
 
 def run_scenario(*, output_directory: Path) -> Iterator[CheckResult]:
     with (
-        run_webhook_receiver() as receiver,
+        run_server(WebhookReceiver()) as receiver,
         run_cluster(output_directory=output_directory) as cluster,
     ):
         members = []

@@ -9,10 +9,10 @@ from django.db.models import QuerySet
 
 from bookings.models import Booking, BookingStatus
 from dev.fault_injection.records import Member
-from dev.fault_injection.results import CheckResult, check_equal
-from dev.fault_injection.webhook_receiver import WebhookReceiver
 from dev.processes import wait_until
+from dev.results import CheckResult, check_equal
 from dev.sms import read_sent_messages
+from dev.webhook_receiver import WebhookReceiver
 from notifications.models import Channel, Delivery, DeliveryStatus
 from sos.models import SosAlert
 from spas.messaging import WebhookType

@@ -1,12 +1,12 @@
 from typing import Any
 
 import psycopg
+from django.conf import settings
 from django.core.management import call_command
 from django.core.management.base import BaseCommand, CommandError, CommandParser
-from django.db import connection
-from psycopg import sql
 
 from core.health import is_redis_reachable
+from dev.databases import create_database, drop_database, has_database
 
 
 class Command(BaseCommand):
@@ -20,21 +20,12 @@ class Command(BaseCommand):
         if not is_redis_reachable():
             raise CommandError("Cannot reach Redis. Start it or set REDIS_URL.")
         try:
-            create_database(should_reset=options["reset"])
+            if options["reset"]:
+                drop_database(settings.DATABASE_NAME)
+            if not has_database(settings.DATABASE_NAME):
+                create_database(settings.DATABASE_NAME)
         except psycopg.Error as error:
             raise CommandError(
                 f"Cannot use PostgreSQL. Start it or set DATABASE_URL. {error}"
             ) from None
         call_command("migrate", verbosity=0)
-
-
-def create_database(*, should_reset: bool) -> None:
-    parameters = connection.get_connection_params()
-    database_name = parameters["dbname"]
-    identifier = sql.Identifier(database_name)
-    with psycopg.connect(**{**parameters, "dbname": "postgres"}, autocommit=True) as server:
-        if should_reset:
-            server.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(identifier))
-        cursor = server.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name])
-        if cursor.fetchone() is None:
-            server.execute(sql.SQL("CREATE DATABASE {}").format(identifier))

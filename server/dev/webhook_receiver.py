@@ -1,11 +1,8 @@
 """The spas' webhook endpoint, on a free loopback port."""
 
 import json
-from collections.abc import Iterator
-from contextlib import contextmanager
 from http import HTTPStatus
 from http.server import BaseHTTPRequestHandler, HTTPServer
-from threading import Thread
 from typing import Any
 
 from dev.processes import LOOPBACK_ADDRESS
@@ -27,13 +24,3 @@ class RecordingHandler(BaseHTTPRequestHandler):
             self.server.payloads_by_id[self.headers["webhook-id"]] = json.loads(body)
             self.send_response_only(HTTPStatus.NO_CONTENT)
             self.end_headers()
-
-
-@contextmanager
-def run_webhook_receiver() -> Iterator[WebhookReceiver]:
-    with WebhookReceiver() as receiver:
-        Thread(target=receiver.serve_forever).start()
-        try:
-            yield receiver
-        finally:
-            receiver.shutdown()
