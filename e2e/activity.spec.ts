@@ -1,38 +1,23 @@
+import {buildStartPattern, moveBookingWhileClosed} from './support/activity';
 import {getButton} from './support/app';
 import {expect, test} from './support/fixtures';
-import {MIDDAY_TIME_ZONE, putBooking} from './support/partner';
-
-/** Matches `Was Fri, Jan 8, 2:10 PM` by its first word and its clock time. */
-const buildStartPattern = (firstWord: string, {startAt}) => {
-  const clockTime = new Date(startAt)
-    .toLocaleTimeString('en-US', {
-      timeStyle: 'short',
-      timeZone: MIDDAY_TIME_ZONE,
-    })
-    .replace(/\s/, '\\s');
-  return new RegExp(`^${firstWord} .*, ${clockTime}$`);
-};
+import {putBooking} from './support/partner';
 
 test.describe('after a booking moved while the app was closed', () => {
-  let originalBooking;
-  let movedBooking;
+  let move;
 
   test.beforeEach(async ({page, spa, therapist}) => {
-    const fields = {externalId: 'moved-booking', therapistId: therapist.id};
-    await page.goto('about:blank');
-    originalBooking = await putBooking(spa, {...fields, startsInMin: 60});
-    movedBooking = await putBooking(spa, {...fields, startsInMin: 180});
-    await page.goto('/');
+    move = await moveBookingWhileClosed(page, spa, therapist);
     // The approval, the assignment and the move.
     await getButton(page, 'Activity, 3 unread updates').click();
   });
 
-  test('the entry has the old and the new time', async ({page}) => {
+  test('the entry has the old and the new time', async ({page, locale}) => {
     const entry = getButton(page, /^Booking moved/);
 
     await expect(entry.getByText(/^(Now|Was) /)).toHaveText([
-      buildStartPattern('Now', movedBooking),
-      buildStartPattern('Was', originalBooking),
+      buildStartPattern('Now', move.movedBooking, locale),
+      buildStartPattern('Was', move.originalBooking, locale),
     ]);
   });
 

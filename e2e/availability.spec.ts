@@ -7,6 +7,7 @@ import {
   requestMembership,
   signUp,
 } from './support/app';
+import {saveWeek, saveWeekdayHours} from './support/availability';
 import {expect, test} from './support/fixtures';
 import {decideMembership} from './support/partner';
 import {createPhoneNumber} from './support/server';
@@ -29,11 +30,6 @@ const setFirstRange = async (
   await page.getByRole('switch', {name: `Available on ${dayName}`}).click();
   await getButton(page, `Edit 9 AM–5 PM on ${dayName}`).click();
   await submitRange(page, startHour, endHour);
-};
-
-const saveWeek = async (page: Page) => {
-  await getButton(page, 'Save').click();
-  await expect(page.getByText('Your hours are saved')).toBeVisible();
 };
 
 /** The working days of the spa's only therapist, as the spa reads them. */
@@ -93,8 +89,7 @@ test.describe('the weekly hours', () => {
   });
 
   test('a saved week is shown after a relaunch', async ({page}) => {
-    await getButton(page, 'Start with weekdays').click();
-    await saveWeek(page);
+    await saveWeekdayHours(page);
 
     await page.reload();
     await openTab(page, 'Availability');

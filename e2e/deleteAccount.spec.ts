@@ -2,16 +2,13 @@ import {getButton, openTab, signUp} from './support/app';
 import {SERVER_URL} from './support/environment';
 import {expect, test} from './support/fixtures';
 import {platformApi, putBooking} from './support/partner';
-import {readSignInCode} from './support/server';
+import {readSignInCode, runConsoleAction} from './support/server';
 
-const RESEND_INTERVAL_MS = 60_000;
 const SOS_HOLD_MS = 3000;
 
-/** Waits until the number that has just signed up may receive another code. */
-const waitForResendInterval = page => {
-  test.slow();
-  return page.waitForTimeout(RESEND_INTERVAL_MS);
-};
+/** Lets the number that has just signed up receive another code at once. */
+const clearSignInLimits = therapist =>
+  runConsoleAction('clear_sign_in_limits', therapist.phone);
 
 const openDeleteAccount = async page => {
   await openTab(page, 'Profile');
@@ -65,7 +62,7 @@ test('the number of a deleted account signs up as a new therapist', async ({
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await getButton(page, 'Delete my account').click();
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
-  await waitForResendInterval(page);
+  await clearSignInLimits(therapist);
 
   await signUp(page, therapist.phone);
 
@@ -78,7 +75,7 @@ test('a deletion on the web page signs the app out', async ({
   page,
   therapist,
 }) => {
-  await waitForResendInterval(page);
+  await clearSignInLimits(therapist);
   await page.goto(`${SERVER_URL}/delete-account`);
   await page.getByLabel('Mobile number').fill(therapist.phone);
   await getButton(page, 'Send code').click();

@@ -1,66 +1,15 @@
-import type {Page} from '@playwright/test';
-import {format, isSameMonth, nextFriday} from 'date-fns';
-import {fromZonedTime, toZonedTime} from 'date-fns-tz';
-
-import {getButton, openTab, requestMembership} from './support/app';
-import {expect, test} from './support/fixtures';
+import {getButton, joinAnotherSpa} from './support/app';
 import {
-  createSpa,
-  decideMembership,
-  MIDDAY_TIME_ZONE,
-  putBooking,
-} from './support/partner';
+  getFridayTime,
+  listFridaySlots,
+  saveWeekdayHours,
+  selectFriday,
+  takeFridayOff,
+} from './support/availability';
+import {expect, test} from './support/fixtures';
+import {putBooking} from './support/partner';
 
-const TODAY = toZonedTime(Date.now(), MIDDAY_TIME_ZONE);
-const FRIDAY = nextFriday(TODAY);
-const FRIDAY_DATE = format(FRIDAY, 'yyyy-MM-dd');
-
-const getFridayTime = (clockTime: string) =>
-  fromZonedTime(`${FRIDAY_DATE}T${clockTime}`, MIDDAY_TIME_ZONE);
-
-/** The start times of the 60-minute slots that `spa` can book next Friday. */
-const listFridaySlots = async spa => {
-  const {data} = await spa.api.get('/partner/available-slots', {
-    params: {date: FRIDAY_DATE, durationMin: 60},
-  });
-  return data.results.map(({startAt}) => new Date(startAt));
-};
-
-const joinAnotherSpa = async (page: Page) => {
-  const spa = await createSpa();
-  await openTab(page, 'Profile');
-  await getButton(page, /^My spas/).click();
-  await getButton(page, 'Join another spa').click();
-  await requestMembership(page, spa.name);
-  await decideMembership(spa, 'approved');
-  await page.goto('/');
-  return spa;
-};
-
-const selectFriday = async (page: Page) => {
-  await openTab(page, 'Availability');
-  await page.getByRole('radio', {name: 'Time off'}).click();
-  await getButton(page, 'Add time off').click();
-  if (!isSameMonth(FRIDAY, TODAY)) {
-    await getButton(page, 'Next month').click();
-  }
-  await page
-    .getByRole('checkbox', {name: new RegExp(`${format(FRIDAY, 'MMMM d')}\\b`)})
-    .click();
-};
-
-const takeFridayOff = async (page: Page) => {
-  await selectFriday(page);
-  await getButton(page, 'Save').click();
-  await expect(page.getByText('Your time off is saved')).toBeVisible();
-};
-
-test.beforeEach(async ({page, therapist: _therapist}) => {
-  await openTab(page, 'Availability');
-  await getButton(page, 'Start with weekdays').click();
-  await getButton(page, 'Save').click();
-  await expect(page.getByText('Your hours are saved')).toBeVisible();
-});
+test.beforeEach(({page, therapist: _therapist}) => saveWeekdayHours(page));
 
 test('a day off empties the slots of both spas', async ({page, spa}) => {
   const otherSpa = await joinAnotherSpa(page);

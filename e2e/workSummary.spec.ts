@@ -1,47 +1,18 @@
-import {readFile} from 'node:fs/promises';
-
-import {
-  foregroundApp,
-  getButton,
-  openTab,
-  requestMembership,
-} from './support/app';
+import {getButton, joinAnotherSpa} from './support/app';
 import {expect, test} from './support/fixtures';
 import {
-  createSpa,
-  decideMembership,
-  MIDDAY_TIME_ZONE,
-  putBooking,
-} from './support/partner';
-
-/** The month before the spa's current one, as `YYYY-MM`. */
-const getLastMonth = () => {
-  const date = new Date(
-    new Date().toLocaleDateString('en-CA', {timeZone: MIDDAY_TIME_ZONE}),
-  );
-  date.setUTCDate(0);
-  return date.toISOString().slice(0, 'YYYY-MM'.length);
-};
-
-const putServedBooking = (spa, therapist, fields = {}) =>
-  putBooking(spa, {
-    therapistId: therapist.id,
-    status: 'completed',
-    startsInMin: -120,
-    ...fields,
-  });
+  exportPeriod,
+  LAST_MONTH,
+  openLastMonth,
+  putServedBooking,
+} from './support/workSummary';
 
 test('two spas with different currencies have one total each', async ({
   page,
   spa,
   therapist,
 }) => {
-  const euroSpa = await createSpa({currency: 'EUR'});
-  await openTab(page, 'Profile');
-  await getButton(page, /^My spas/).click();
-  await getButton(page, /^Join/).click();
-  await requestMembership(page, euroSpa.name);
-  await decideMembership(euroSpa, 'approved');
+  const euroSpa = await joinAnotherSpa(page, {currency: 'EUR'});
   await putServedBooking(spa, therapist, {priceAmount: '50.10'});
   await putServedBooking(spa, therapist, {
     priceAmount: '80.20',
@@ -51,7 +22,6 @@ test('two spas with different currencies have one total each', async ({
     priceAmount: '90',
     startsInMin: -360,
   });
-  await page.goto('/');
 
   await getButton(page, 'Open work summary').click();
 
@@ -95,13 +65,10 @@ test.describe('with a booking served last month', () => {
 
   test.beforeEach(async ({page, spa, therapist}) => {
     booking = await putServedBooking(spa, therapist, {
-      startAt: `${getLastMonth()}-15T12:00:00Z`,
+      startAt: `${LAST_MONTH}-15T12:00:00Z`,
       serviceName: 'Baño de vapor',
     });
-    await foregroundApp(page);
-    await getButton(page, 'Open work summary').click();
-    await page.getByRole('radio', {name: 'Month'}).click();
-    await getButton(page, 'Previous month').click();
+    await openLastMonth(page);
   });
 
   test('tapping its day lists it', async ({page}) => {
@@ -114,13 +81,9 @@ test.describe('with a booking served last month', () => {
     page,
     spa,
   }) => {
-    const downloadEvent = page.waitForEvent('download');
+    const lines = await exportPeriod(page);
 
-    await getButton(page, 'Export as spreadsheet').click();
-
-    const download = await downloadEvent;
-    const text = await readFile(await download.path(), 'utf8');
-    expect(text.split('\r\n')).toEqual([
+    expect(lines).toEqual([
       '\uFEFF"Date","Time","Spa","Service","Minutes","Booking price","Currency"',
       expect.stringMatching(
         `^"${booking.serviceDate}","\\d\\d:00","${spa.name}","Baño de vapor","60","50.00","USD"$`,

@@ -3,7 +3,9 @@ import {expect, type Page} from '@playwright/test';
 import decodeQrCode from 'jsqr';
 import {PNG} from 'pngjs';
 
+import {createSpa, decideMembership} from './partner';
 import {readSignInCode} from './server';
+import {t} from './translations';
 
 export const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true});
@@ -17,30 +19,46 @@ export const foregroundApp = (page: Page) =>
 
 export const signIn = async (page: Page, phone: string) => {
   await page.goto('/');
-  await page.getByLabel('Mobile number').fill(phone);
-  await getButton(page, 'Send code').click();
-  await expect(page.getByText('Enter your code')).toBeVisible();
-  await page.getByLabel('Sign-in code').fill(await readSignInCode(phone));
+  await page.getByLabel(t('auth:phone.label')).fill(phone);
+  await getButton(page, t('auth:phone.submit')).click();
+  await expect(page.getByText(t('auth:code.title'))).toBeVisible();
+  await page.getByLabel(t('auth:code.label')).fill(await readSignInCode(phone));
 };
 
 export const signUp = async (page: Page, phone: string) => {
   await signIn(page, phone);
-  await page.getByLabel('Your name').fill('Asha Nair');
-  await page.getByRole('checkbox', {name: 'I am 18 or older'}).click();
+  await page.getByLabel(t('auth:signUp.nameLabel')).fill('Asha Nair');
   await page
-    .getByRole('checkbox', {name: 'I accept the therapist terms'})
+    .getByRole('checkbox', {name: t('auth:signUp.ageConfirmation')})
     .click();
-  await getButton(page, 'Submit').click();
-  await expect(page.getByText('Find your spa')).toBeVisible();
+  await page
+    .getByRole('checkbox', {name: t('auth:signUp.termsAcceptance')})
+    .click();
+  await getButton(page, t('auth:signUp.submit')).click();
+  await expect(page.getByText(t('joinSpa:title'))).toBeVisible();
 };
 
 export const requestMembership = async (page: Page, spaName: string) => {
   await page.getByRole('searchbox').fill(spaName);
   await expect(
-    page.getByRole('button', {name: /^Request to join/}),
+    page.getByRole('button', {name: t('joinSpa:requestLabel', {spaName: ''})}),
   ).toHaveCount(1);
-  await getButton(page, `Request to join ${spaName}`).click();
-  await expect(getButton(page, `Cancel request to ${spaName}`)).toBeVisible();
+  await getButton(page, t('joinSpa:requestLabel', {spaName})).click();
+  await expect(
+    getButton(page, t('joinSpa:cancelLabel', {spaName})),
+  ).toBeVisible();
+};
+
+/** Creates a spa, is approved there and relaunches the app. Returns the spa. */
+export const joinAnotherSpa = async (page: Page, overrides = {}) => {
+  const spa = await createSpa(overrides);
+  await openTab(page, t('navigation:profile'));
+  await page.getByRole('button', {name: t('navigation:mySpas')}).click();
+  await getButton(page, t('joinSpa:mySpas.joinAnother')).click();
+  await requestMembership(page, spa.name);
+  await decideMembership(spa, 'approved');
+  await page.goto('/');
+  return spa;
 };
 
 export const openQrSheet = (page: Page) =>

@@ -28,7 +28,7 @@ export const readSignInCode = async (phone: string) => {
   return text.match(/\d{6}/)[0];
 };
 
-/** Runs an action of the dev console on the record `id`. */
+/** Runs an action of the dev console on `id`, a record id or a phone number. */
 export const runConsoleAction = (action: string, id: string) => {
   const csrfToken = 'a'.repeat(32);
   return createApiClient().postForm(
