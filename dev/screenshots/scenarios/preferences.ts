@@ -1,0 +1,14 @@
+import {test} from '../support/test';
+
+test.beforeEach(async ({app, t}) => {
+  await app.launchSignedIn();
+  await app.openTab(t('navigation:profile'));
+});
+
+test('language sheet', async ({app, t}) => {
+  await app.pressButton(t('preferences:language'));
+});
+
+test('appearance sheet', async ({app, t}) => {
+  await app.pressButton(t('preferences:appearance'));
+});

@@ -1,0 +1,39 @@
+import {Refusal} from '../../api/route';
+import {test} from '../support/test';
+
+const openReminders = async (app, t) => {
+  await app.launchSignedIn();
+  await app.openTab(t('navigation:profile'));
+  await app.pressButton(t('navigation:reminders'));
+};
+
+test('loading', async ({app, api, t}) => {
+  api.pendingRoutes.add('GET /therapists/me');
+  await openReminders(app, t);
+});
+
+test('error', async ({app, api, t}) => {
+  api.refusals.set('GET /therapists/me', new Refusal(500, 'server_error'));
+  await openReminders(app, t);
+});
+
+test('off offline', async ({app, t}) => {
+  await openReminders(app, t);
+  await app.goOffline();
+});
+
+test('on', async ({app, t}) => {
+  await openReminders(app, t);
+  await app.pressControl('switch', t('reminders:settings.title'));
+  await app.waitForText(t('reminders:preview.heading'));
+});
+
+test('denied without bookings', async ({app, api, page, t}) => {
+  api.records.bookings = [];
+  await openReminders(app, t);
+  await page.evaluate(() => {
+    window.services.permissions.statuses.notifications = 'blocked';
+  });
+  await app.pressControl('switch', t('reminders:settings.title'));
+  await app.waitForText(t('reminders:permission.message'));
+});
