@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {ActivityEntry} from '../../api';
 import {AppText} from '../../components/AppText';
 import {useLocale} from '../../context/LocaleProvider';
+import {capitalizeFirstLetter} from '../../utils/capitalization';
 import {RatingStars} from '../reviews/RatingStars';
 import {formatBookingStart} from './entryTimes';
 
@@ -26,7 +27,7 @@ export const EntryDetails = ({entry}: EntryDetailsProps) => {
   }
   const start = formatBookingStart(startAt, spaTimezone, locale);
   if (previousStartAt === null) {
-    return <AppText variant="label">{start}</AppText>;
+    return <AppText variant="label">{capitalizeFirstLetter(start)}</AppText>;
   }
   return (
     <>

@@ -9,6 +9,7 @@ import {
   formatDate,
   formatTime,
   getForeignZoneName,
+  preventLineBreaks,
 } from '../../utils/timeFormat';
 
 /** Formats an age as `Just now`, `5 min ago`, `3 h ago` or, before today, as a relative date. */
@@ -39,7 +40,7 @@ export const formatBookingStart = (
   locale: Locale,
 ): string => {
   const startTime = Date.parse(startAt);
-  const clockTime = formatTime(startTime, timeZone, locale);
+  const clockTime = preventLineBreaks(formatTime(startTime, timeZone, locale));
   const zoneName = getForeignZoneName(startTime, timeZone, locale);
   return i18next.t('start', {
     ns: 'activity',

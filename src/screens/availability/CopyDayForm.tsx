@@ -10,6 +10,7 @@ import {Chip} from '../../components/Chip';
 import {useStyles} from '../../context/AppThemeProvider';
 import {useLocale} from '../../context/LocaleProvider';
 import {spacing, type Theme} from '../../theme';
+import {capitalizeFirstLetter} from '../../utils/capitalization';
 import {formatRange} from './clockTime';
 import {formatWeekday, WEEKDAYS} from './week';
 
@@ -54,7 +55,7 @@ export const CopyDayForm = ({day, onSubmit}: CopyDayFormProps) => {
         {otherWeekdays.map(weekday => (
           <CheckboxRow
             key={weekday}
-            label={formatWeekday(weekday, locale)}
+            label={capitalizeFirstLetter(formatWeekday(weekday, locale))}
             isChecked={selectedWeekdays.includes(weekday)}
             onChange={isChecked => setWeekdayChecked(weekday, isChecked)}
           />

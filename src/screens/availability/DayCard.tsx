@@ -8,6 +8,7 @@ import {Toggle} from '../../components/Toggle';
 import {useStyles} from '../../context/AppThemeProvider';
 import {useLocale} from '../../context/LocaleProvider';
 import {spacing, type Theme} from '../../theme';
+import {capitalizeFirstLetter} from '../../utils/capitalization';
 import {AddRangeButton} from './AddRangeButton';
 import {CopyDayButton} from './CopyDayButton';
 import {hasOverlap} from './ranges';
@@ -37,7 +38,7 @@ export const DayCard = ({
       <View style={styles.header}>
         <View>
           <AppText role="heading" variant="bodyStrong">
-            {dayName}
+            {capitalizeFirstLetter(dayName)}
           </AppText>
           {day.dayOff && (
             <AppText variant="label" color="textSecondary">

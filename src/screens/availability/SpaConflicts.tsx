@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Booking, Spa} from '../../api';
@@ -7,6 +6,8 @@ import {useStyles} from '../../context/AppThemeProvider';
 import {useLocale} from '../../context/LocaleProvider';
 import {radii, spacing, type Theme} from '../../theme';
 import {formatBookingTime} from '../../utils/bookings';
+import {capitalizeFirstLetter} from '../../utils/capitalization';
+import {joinDetails} from '../../utils/text';
 import {formatDate} from '../../utils/timeFormat';
 import {CallSpaButton} from '../joinSpa/CallSpaButton';
 
@@ -17,7 +18,6 @@ interface SpaConflictsProps {
 
 /** One spa's part of a `ConflictSheet`. Renders nothing if `bookings` is empty. */
 export const SpaConflicts = ({spa, bookings}: SpaConflictsProps) => {
-  const {t} = useTranslation('availability');
   const locale = useLocale();
   const styles = useStyles(createStyles);
 
@@ -31,17 +31,18 @@ export const SpaConflicts = ({spa, bookings}: SpaConflictsProps) => {
       </AppText>
       {bookings.map(booking => (
         <View key={booking.id} accessible>
-          <AppText variant="bodyStrong">
-            {t('conflicts.time', {
-              date: formatDate(booking.serviceDate, 'medium', locale),
-              time: formatBookingTime({...booking, spa}, locale),
-            })}
-          </AppText>
+          <View style={styles.dateAndTime}>
+            <AppText variant="bodyStrong">
+              {capitalizeFirstLetter(
+                formatDate(booking.serviceDate, 'medium', locale),
+              )}
+            </AppText>
+            <AppText variant="bodyStrong">
+              {formatBookingTime({...booking, spa}, locale)}
+            </AppText>
+          </View>
           <AppText variant="label" color="textSecondary">
-            {t('conflicts.service', {
-              serviceName: booking.serviceName,
-              clientName: booking.clientDisplayName,
-            })}
+            {joinDetails(booking.serviceName, booking.clientDisplayName)}
           </AppText>
         </View>
       ))}
@@ -58,5 +59,11 @@ const createStyles = ({colors}: Theme) =>
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: radii.card,
+    },
+    dateAndTime: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      columnGap: spacing.gap,
     },
   });

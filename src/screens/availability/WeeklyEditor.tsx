@@ -1,3 +1,4 @@
+import {useScrollToTop} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
@@ -33,6 +34,7 @@ export const WeeklyEditor = ({query, draft}: WeeklyEditorProps) => {
   const locale = useLocale();
   const contentStyle = useContentStyle();
   const listRef = useRef<FlatList<AvailabilityDay>>(null);
+  useScrollToTop(listRef);
   const refreshControl = useRefreshControl(query.refetch);
   const {days, hasChanges, isSaving, setDays, discardChanges, saveChanges} =
     draft;

@@ -10,11 +10,11 @@ export const RevokeFeedButton = () => {
   const {t} = useTranslation('calendarFeed');
   const [revokeFeed, {isLoading}] =
     calendarFeedApi.useRevokeCalendarFeedMutation();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isConfirmingRevocation, setIsConfirmingRevocation] = useState(false);
 
   const handleConfirm = async (): Promise<void> => {
     const result = await revokeFeed();
-    setIsDialogOpen(false);
+    setIsConfirmingRevocation(false);
     showResultToast(result, t('revoke.done'));
   };
 
@@ -23,10 +23,10 @@ export const RevokeFeedButton = () => {
       <Button
         label={t('revoke.action')}
         variant="destructiveTonal"
-        onPress={() => setIsDialogOpen(true)}
+        onPress={() => setIsConfirmingRevocation(true)}
       />
       <ConfirmDialog
-        isOpen={isDialogOpen}
+        isOpen={isConfirmingRevocation}
         title={t('revoke.title')}
         message={t('revoke.message')}
         confirmLabel={t('revoke.confirm')}
@@ -34,7 +34,7 @@ export const RevokeFeedButton = () => {
         isDestructive
         isBusy={isLoading}
         onConfirm={handleConfirm}
-        onCancel={() => setIsDialogOpen(false)}
+        onCancel={() => setIsConfirmingRevocation(false)}
       />
     </>
   );

@@ -20,7 +20,7 @@ export const DeletionSummary = () => {
       </Card>
       <RowGroup>
         <ExplanationRow
-          icon="trash-can-outline"
+          icon="delete-outline"
           tone="error"
           title={t('erased.title')}
           message={t('erased.message')}

@@ -1,4 +1,4 @@
-import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -11,17 +11,15 @@ import {StatusMessage} from '../../components/StatusMessage';
 import {showToast} from '../../components/toasts';
 import {useServices} from '../../context/ServicesProvider';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import type {RootRoutes} from '../../navigation/routes';
 import type {CameraFacing, ViewfinderHandle} from '../../services/Camera';
 import {PhotoPermissionError} from '../../services/PhotoPicker';
 import {CameraControls} from './CameraControls';
 import {CameraGuide} from './CameraGuide';
 import {PermissionDialog} from './PermissionDialog';
 
-type CameraScreenProps = NativeStackScreenProps<RootRoutes, 'Camera'>;
-
-export const CameraScreen = ({navigation}: CameraScreenProps) => {
+export const CameraScreen = () => {
   const {t} = useTranslation(['profile', 'common']);
+  const navigation = useNavigation();
   const {camera, photoPicker} = useServices();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [facing, setFacing] = useState<CameraFacing>('front');
@@ -46,7 +44,7 @@ export const CameraScreen = ({navigation}: CameraScreenProps) => {
       const capturedPhotoUri = await photoPicker.cropPhoto(sourceUri);
       // Cancelling the cropper returns to the viewfinder for another attempt.
       if (capturedPhotoUri) {
-        navigation.popTo('EditProfile', {capturedPhotoUri});
+        navigation.navigate('EditProfile', {capturedPhotoUri}, {pop: true});
       }
     } catch (error) {
       if (error instanceof PhotoPermissionError) {

@@ -1,11 +1,10 @@
-import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-
-import type {RootRoutes} from '../../navigation/routes';
 import {useAppSelector} from '../../store/hooks';
 import {selectProfile} from '../../store/selectors';
 import {ProfileEditor} from './ProfileEditor';
 
-type EditProfileScreenProps = NativeStackScreenProps<RootRoutes, 'EditProfile'>;
+interface EditProfileScreenProps {
+  route: {params?: {capturedPhotoUri: string}};
+}
 
 export const EditProfileScreen = ({route}: EditProfileScreenProps) => {
   // The profile card opens this screen, so the profile is cached until the session ends.

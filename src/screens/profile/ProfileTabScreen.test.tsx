@@ -74,6 +74,15 @@ test('a pull refreshes the profile', async () => {
   expect(screen.getByText('Quiet and unhurried.')).toBeOnTheScreen();
 });
 
+test('a pull refreshes the rating', async () => {
+  const {api} = await openProfile();
+  api.records.reviews = [buildReview({rating: 4})];
+
+  await pullToRefresh();
+
+  expect(screen.getByLabelText('Rated 4.0 in 1 review')).toBeOnTheScreen();
+});
+
 test('the profile stays readable offline', async () => {
   const device = await openProfile();
   device.api.failureMode = 'offline';

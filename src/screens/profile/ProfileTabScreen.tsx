@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {version} from '../../../app.json';
-import {useGetProfileQuery} from '../../api';
+import {api, useGetProfileQuery} from '../../api';
 import {AppText} from '../../components/AppText';
 import {HeaderPanel} from '../../components/HeaderPanel';
 import type {IconName} from '../../components/Icon';
@@ -14,7 +14,7 @@ import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {type LegalPage, useOpenLegalPage} from '../../hooks/useOpenLegalPage';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
-import {useAppSelector} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectApprovedSpas, selectIsApproved} from '../../store/selectors';
 import {AppLockRow} from '../appLock/AppLockRow';
 import {SignOutRow} from '../auth/SignOutRow';
@@ -33,11 +33,16 @@ const LEGAL_LINKS: {page: LegalPage; icon: IconName}[] = [
 export const ProfileTabScreen = () => {
   const {t} = useTranslation(['profile', 'common', 'navigation']);
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const approvedSpas = useAppSelector(selectApprovedSpas);
   const isApproved = useAppSelector(selectIsApproved);
   const openLegalPage = useOpenLegalPage();
   const profileQuery = useGetProfileQuery();
-  const refreshControl = useRefreshControl(profileQuery.refetch);
+  const refreshControl = useRefreshControl(() => {
+    // The rating and the spa count come from other queries.
+    dispatch(api.util.invalidateTags(['reviews', 'memberships']));
+    return profileQuery.refetch();
+  });
 
   const renderProfile = () => {
     if (profileQuery.data) {

@@ -8,15 +8,11 @@ import {RowGroup} from '../../components/RowGroup';
 import {showResultToast} from '../../components/toasts';
 import {ToggleRow} from '../../components/ToggleRow';
 import {spacing} from '../../theme';
+import {preventLineBreaks} from '../../utils/timeFormat';
 
 interface LateChangeSettingsProps {
   profile: Therapist;
 }
-
-const NO_BREAK_SPACE = '\u00a0';
-
-const formatPhoneNumber = (phone: string): string =>
-  formatIncompletePhoneNumber(phone).replace(/ /g, NO_BREAK_SPACE);
 
 export const LateChangeSettings = ({profile}: LateChangeSettingsProps) => {
   const {t} = useTranslation('reminders');
@@ -40,7 +36,9 @@ export const LateChangeSettings = ({profile}: LateChangeSettingsProps) => {
         icon="message-text-outline"
         title={t('lateChanges.title')}
         description={t('lateChanges.description', {
-          phoneNumber: formatPhoneNumber(profile.phone),
+          phoneNumber: preventLineBreaks(
+            formatIncompletePhoneNumber(profile.phone),
+          ),
         })}
         isOn={pendingValue ?? profile.lateChangeSms}
         onChange={handleToggle}

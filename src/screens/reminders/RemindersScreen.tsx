@@ -4,11 +4,13 @@ import {LoadError} from '../../components/LoadError';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {Skeleton, SkeletonRow} from '../../components/Skeleton';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {LateChangeSettings} from './LateChangeSettings';
 import {ReminderSettings} from './ReminderSettings';
 
 export const RemindersScreen = () => {
   const profileQuery = useGetProfileQuery();
+  const refreshControl = useRefreshControl(profileQuery.refetch);
 
   const renderLateChangeSettings = () => {
     if (profileQuery.data) {
@@ -26,7 +28,7 @@ export const RemindersScreen = () => {
   return (
     <Screen>
       <LastUpdatedBanner query={profileQuery} />
-      <ScrollContent>
+      <ScrollContent refreshControl={refreshControl}>
         <ReminderSettings />
         {renderLateChangeSettings()}
       </ScrollContent>

@@ -30,7 +30,7 @@ export const EmptyReviews = ({rating, onClearFilter}: EmptyReviewsProps) => {
       ) : (
         <StatusMessage
           icon="star-off-outline"
-          title={t('emptyFilter.title', {rating})}
+          title={t('emptyFilter.title', {count: rating})}
           message={t('emptyFilter.message')}
           action={{
             label: t('emptyFilter.action'),

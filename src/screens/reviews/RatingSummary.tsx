@@ -69,6 +69,7 @@ const DistributionRow = ({rating, count, totalCount}: DistributionRowProps) => {
   return (
     <View
       accessible
+      role="img"
       aria-label={t('distributionLabel', {rating, count})}
       style={styles.row}>
       <AppText variant="caption" color="textSecondary" isTabular>

@@ -6,6 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {useLocale} from '../../context/LocaleProvider';
 import {spacing} from '../../theme';
+import {capitalizeFirstLetter} from '../../utils/capitalization';
 import {formatDate} from '../../utils/timeFormat';
 import {AddRangeButton} from '../availability/AddRangeButton';
 import {RangesEditor} from '../availability/RangesEditor';
@@ -34,7 +35,7 @@ export const HoursCard = ({
       <View style={styles.header}>
         <View style={styles.title}>
           <AppText role="heading" variant="bodyStrong">
-            {dayName}
+            {capitalizeFirstLetter(dayName)}
           </AppText>
           <AppText variant="label" color="textSecondary">
             {weeklyRanges.length > 0
@@ -50,7 +51,7 @@ export const HoursCard = ({
 };
 
 const styles = StyleSheet.create({
-  card: {gap: spacing.sm, paddingVertical: spacing.sm},
+  card: {gap: spacing.sm, paddingBottom: spacing.sm},
   header: {flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.gap},
   title: {flex: 1},
 });

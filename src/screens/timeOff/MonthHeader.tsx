@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
 import {useLocale} from '../../context/LocaleProvider';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {capitalizeFirstLetter} from '../../utils/capitalization';
 import {formatDate} from '../../utils/timeFormat';
 import {getNextMonth, getPreviousMonth} from './month';
 
@@ -29,7 +30,7 @@ export const MonthHeader = ({month, minMonth, onChange}: MonthHeaderProps) => {
         onPress={() => onChange(getPreviousMonth(month))}
       />
       <AppText role="heading" variant="heading" isCentered>
-        {title}
+        {capitalizeFirstLetter(title)}
       </AppText>
       <IconButton
         icon="chevron-right"

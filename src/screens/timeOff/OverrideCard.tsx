@@ -9,6 +9,7 @@ import {Icon} from '../../components/Icon';
 import {IconTile} from '../../components/IconTile';
 import {useLocale} from '../../context/LocaleProvider';
 import {spacing} from '../../theme';
+import {capitalizeFirstLetter} from '../../utils/capitalization';
 import {includesDate} from './dateRange';
 import {describeOverride, formatDateRange} from './overrideText';
 
@@ -40,7 +41,7 @@ export const OverrideCard = ({override, today}: OverrideCardProps) => {
           </AppText>
         )}
         <AppText variant="bodyStrong">
-          {formatDateRange(override, today, locale)}
+          {capitalizeFirstLetter(formatDateRange(override, today, locale))}
         </AppText>
         <AppText variant="label" color="textSecondary">
           {describeOverride(override, locale)}

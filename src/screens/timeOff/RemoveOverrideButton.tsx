@@ -23,10 +23,10 @@ export const RemoveOverrideButton = ({
 }: RemoveOverrideButtonProps) => {
   const {t} = useTranslation('timeOff');
   const dates = formatDateRange(override, today, useLocale());
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
   const handleConfirm = (): void => {
-    setIsConfirming(false);
+    setIsConfirmingRemoval(false);
     onRemove(override.id);
   };
 
@@ -34,19 +34,19 @@ export const RemoveOverrideButton = ({
     <>
       <Button
         label={t(`remove.${getOverrideKind(override)}`)}
-        icon="trash-can-outline"
+        icon="delete-outline"
         variant="destructiveTonal"
         isBusy={isBusy}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setIsConfirmingRemoval(true)}
       />
       <ConfirmDialog
-        isOpen={isConfirming}
+        isOpen={isConfirmingRemoval}
         title={t('remove.title')}
         message={t('remove.message', {dates})}
         confirmLabel={t('remove.confirm')}
         isDestructive
         onConfirm={handleConfirm}
-        onCancel={() => setIsConfirming(false)}
+        onCancel={() => setIsConfirmingRemoval(false)}
       />
     </>
   );

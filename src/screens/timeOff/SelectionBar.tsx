@@ -8,6 +8,7 @@ import {Button} from '../../components/Button';
 import {InlineError} from '../../components/InlineError';
 import {useLocale} from '../../context/LocaleProvider';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {capitalizeFirstLetter} from '../../utils/capitalization';
 import type {OverrideKind} from './overrides';
 import {describeOverride, formatDateRange} from './overrideText';
 
@@ -73,7 +74,7 @@ const SelectionSummary = ({kind, input, today}: SelectionSummaryProps) => {
     <View accessible>
       {input && (
         <AppText variant="labelStrong">
-          {formatDateRange(input, today, locale)}
+          {capitalizeFirstLetter(formatDateRange(input, today, locale))}
         </AppText>
       )}
       <AppText variant="label" color="textSecondary">

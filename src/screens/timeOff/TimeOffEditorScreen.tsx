@@ -1,4 +1,4 @@
-import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {useNavigation} from '@react-navigation/native';
 import {type ComponentRef, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
@@ -8,7 +8,6 @@ import {FilterChipGroup} from '../../components/FilterChipGroup';
 import {Screen} from '../../components/Screen';
 import {UnsavedChangesGuard} from '../../components/UnsavedChangesGuard';
 import {useContentStyle} from '../../hooks/useContentStyle';
-import type {RootRoutes} from '../../navigation/routes';
 import {ConflictSheet} from '../availability/ConflictSheet';
 import {HoursCard} from './HoursCard';
 import {MonthCalendar} from './MonthCalendar';
@@ -24,16 +23,13 @@ import {useEarliestToday} from './useEarliestToday';
 import {useOverrideDraft} from './useOverrideDraft';
 import {useOverrideMutations} from './useOverrideMutations';
 
-type TimeOffEditorScreenProps = NativeStackScreenProps<
-  RootRoutes,
-  'TimeOffEditor'
->;
+interface TimeOffEditorScreenProps {
+  route: {params?: {overrideId: string}};
+}
 
-export const TimeOffEditorScreen = ({
-  navigation,
-  route,
-}: TimeOffEditorScreenProps) => {
+export const TimeOffEditorScreen = ({route}: TimeOffEditorScreenProps) => {
   const {t} = useTranslation('timeOff');
+  const navigation = useNavigation();
   const today = useEarliestToday();
   const contentStyle = useContentStyle();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);

@@ -1,15 +1,11 @@
 /** A "month" is the `YYYY-MM-DD` date of its first day. */
 import {getDaysInMonth} from 'date-fns/getDaysInMonth';
-import {getISODay} from 'date-fns/getISODay';
 import {getWeeksInMonth} from 'date-fns/getWeeksInMonth';
 import {parseISO} from 'date-fns/parseISO';
 
+import {getWeekday} from '../../utils/dateParts';
 import {addDaysToDate} from '../../utils/spaTime';
 import {WEEKDAYS} from '../availability/week';
-
-/** 0 is Monday. */
-export const getWeekday = (date: string): number =>
-  getISODay(parseISO(date)) - 1;
 
 export const getMonth = (date: string): string => date.replace(/\d\d$/, '01');
 

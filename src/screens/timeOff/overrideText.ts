@@ -1,11 +1,10 @@
 import type {OverrideInputRequest, TimeRange} from '../../api';
 import {i18next} from '../../i18n';
 import type {Locale} from '../../services/Localization';
+import {getYear} from '../../utils/dateParts';
 import {formatDate, preventLineBreaks} from '../../utils/timeFormat';
 import {formatRange} from '../availability/clockTime';
 import {countDays, type DateRange} from './dateRange';
-
-const getYear = (date: string): string => date.slice(0, 'YYYY'.length);
 
 /** Formats `Fri, Jan 15` or `Fri, Jan 15 – Sun, Jan 17`, with years if it ends in another year. */
 export const formatDateRange = (

@@ -6,13 +6,13 @@ import {
   type OverrideInputRequest,
   type TimeRange,
 } from '../../api';
+import {getWeekday} from '../../utils/dateParts';
 import {DEFAULT_RANGE} from '../availability/ranges';
 import {
   createOneDayRange,
   type DateRange,
   extendOrRestartRange,
 } from './dateRange';
-import {getWeekday} from './month';
 import {getOverrideKind, isSameOverride, type OverrideKind} from './overrides';
 
 interface OverrideDraft {
@@ -29,13 +29,15 @@ interface OverrideDraft {
 
 /** The state of the editor. A change of kind keeps both the dates and the hours, for a change back. */
 export const useOverrideDraft = (
-  saved: AvailabilityOverride | null,
+  savedOverride: AvailabilityOverride | null,
 ): OverrideDraft => {
   const {data: week} = api.endpoints.getAvailability.useQueryState();
-  const [kind, setKind] = useState(saved ? getOverrideKind(saved) : 'daysOff');
-  const [dates, setDates] = useState<DateRange | null>(saved);
+  const [kind, setKind] = useState(
+    savedOverride ? getOverrideKind(savedOverride) : 'daysOff',
+  );
+  const [dates, setDates] = useState<DateRange | null>(savedOverride);
   const [editedRanges, setEditedRanges] = useState(
-    saved?.ranges.length ? saved.ranges : null,
+    savedOverride?.ranges.length ? savedOverride.ranges : null,
   );
 
   const weekday = dates && getWeekday(dates.startDate);
@@ -49,7 +51,7 @@ export const useOverrideDraft = (
     kind,
     input,
     weeklyRanges,
-    hasChanges: !isSameOverride(input, saved),
+    hasChanges: !isSameOverride(input, savedOverride),
     setKind,
     selectDate: date =>
       setDates(

@@ -5,11 +5,12 @@ import type {WorkSummary} from '../../api';
 import {AppText} from '../../components/AppText';
 import {useLocale} from '../../context/LocaleProvider';
 import {spacing} from '../../theme';
+import {getWeekday} from '../../utils/dateParts';
 import {formatDate} from '../../utils/timeFormat';
 import {Bar, BarLabel} from './Bar';
 import {formatBarValue, type Metric, ZERO_TOTALS} from './metrics';
-import {getPeriod, getWeekday, listBarDates, type Period} from './period';
-import {formatAxisLabel, formatMonth} from './periodFormat';
+import {getPeriod, listBarDates, type Period} from './period';
+import {formatAxisLabel} from './periodFormat';
 
 interface BarChartProps {
   summary: WorkSummary;
@@ -58,9 +59,7 @@ export const BarChart = ({
         valueLabel={formatBarValue(value, locale)}
         axisLabel={formatAxisLabel(date, period.unit, locale)}
         accessibilityLabel={t('datedFigure', {
-          date: isYear
-            ? formatMonth(date, locale)
-            : formatDate(date, 'long', locale),
+          date: formatDate(date, isYear ? 'monthWithYear' : 'long', locale),
           label: metric.label,
           value: metric.formatValue(totals),
         })}

@@ -10,6 +10,7 @@ import {useAppSelector} from '../../store/hooks';
 import {selectApprovedSpas} from '../../store/selectors';
 import {spacing} from '../../theme';
 import {formatShortMoney} from '../../utils/money';
+import {joinDetails} from '../../utils/text';
 import type {Metric} from './metrics';
 
 interface BreakdownsProps {
@@ -65,9 +66,9 @@ const BreakdownCard = ({title, groups, metric}: BreakdownCardProps) => {
       value: metric.getValue(group),
       // Every currency is stated, although the meter draws only the selected one.
       text: metric.isRevenue
-        ? group.revenue
-            .map(total => formatShortMoney(total, locale))
-            .join(' · ')
+        ? joinDetails(
+            ...group.revenue.map(total => formatShortMoney(total, locale)),
+          )
         : metric.formatValue(group),
     }))
     .sort((first, second) => second.value - first.value);

@@ -15,6 +15,7 @@ import {useContentStyle} from '../../hooks/useContentStyle';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {useAppSelector} from '../../store/hooks';
 import {attachSpas, selectApprovedSpas} from '../../store/selectors';
+import {capitalizeFirstLetter} from '../../utils/capitalization';
 import {formatDate} from '../../utils/timeFormat';
 import {BookingRow} from '../bookings/BookingRow';
 
@@ -80,7 +81,9 @@ export const DayBookingsScreen = ({route}: DayBookingsScreenProps) => {
         refreshControl={refreshControl}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
-          <ListHeading title={formatDate(date, 'long', locale)} />
+          <ListHeading
+            title={capitalizeFirstLetter(formatDate(date, 'long', locale))}
+          />
         }
         ListEmptyComponent={renderPlaceholder()}
       />

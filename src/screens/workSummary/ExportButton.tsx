@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {Spa} from '../../api';
-import {workSummaryApi} from '../../api';
+import {type Spa, workSummaryApi} from '../../api';
 import {Button} from '../../components/Button';
 import {showErrorToast} from '../../components/toasts';
 import {useLocale} from '../../context/LocaleProvider';

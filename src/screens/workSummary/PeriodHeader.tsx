@@ -6,6 +6,7 @@ import {IconButton} from '../../components/IconButton';
 import {useLocale} from '../../context/LocaleProvider';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {spacing} from '../../theme';
+import {capitalizeFirstLetter} from '../../utils/capitalization';
 import {getNextPeriod, getPreviousPeriod, type Period} from './period';
 import {formatPeriod} from './periodFormat';
 
@@ -33,14 +34,16 @@ export const PeriodHeader = ({
       <View style={styles.row}>
         <IconButton
           icon="chevron-left"
+          color="primary"
           label={t(`previous.${period.unit}`)}
           onPress={() => onChangePeriod(getPreviousPeriod(period))}
         />
         <AppText role="heading" variant="labelStrong" isCentered>
-          {title}
+          {capitalizeFirstLetter(title)}
         </AppText>
         <IconButton
           icon="chevron-right"
+          color="primary"
           label={t(`next.${period.unit}`)}
           disabled={period.to >= today}
           onPress={() => onChangePeriod(getNextPeriod(period))}

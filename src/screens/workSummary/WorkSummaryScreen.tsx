@@ -39,7 +39,7 @@ export const WorkSummaryScreen = () => {
     <Screen>
       <LastUpdatedBanner query={query} />
       <ScrollContent refreshControl={refreshControl}>
-        <View style={[styles.row, styles.filters]}>
+        <View style={styles.filters}>
           <FilterChipGroup
             label={t('periodLabel')}
             options={PERIOD_UNITS}
@@ -67,11 +67,11 @@ export const WorkSummaryScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  row: {
-    maxWidth: '100%',
+  filters: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
   },
-  filters: {justifyContent: 'space-between', marginVertical: -spacing.xs},
 });

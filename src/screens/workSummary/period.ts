@@ -1,8 +1,8 @@
 import {daysInWeek, monthsInYear} from 'date-fns/constants';
 import {getDaysInMonth} from 'date-fns/getDaysInMonth';
-import {getISODay} from 'date-fns/getISODay';
 import {parseISO} from 'date-fns/parseISO';
 
+import {getWeekday, getYear, getYearMonth} from '../../utils/dateParts';
 import {addDaysToDate, countDaysBetween} from '../../utils/spaTime';
 
 export const PERIOD_UNITS = ['week', 'month', 'year'] as const;
@@ -14,15 +14,6 @@ export interface Period {
   from: string;
   to: string;
 }
-
-export const getYear = (date: string): string => date.slice(0, 'YYYY'.length);
-
-export const getYearMonth = (date: string): string =>
-  date.slice(0, 'YYYY-MM'.length);
-
-/** 0 is Monday. */
-export const getWeekday = (date: string): number =>
-  getISODay(parseISO(date)) - 1;
 
 /** The week, month or year that contains `date`. */
 export const getPeriod = (unit: PeriodUnit, date: string): Period => {

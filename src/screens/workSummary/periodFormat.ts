@@ -1,8 +1,10 @@
 import {i18next} from '../../i18n';
 import type {Locale} from '../../services/Localization';
+import {capitalizeFirstLetter} from '../../utils/capitalization';
+import {getYear} from '../../utils/dateParts';
 import {getDateTimeFormat} from '../../utils/intl';
 import {formatDate} from '../../utils/timeFormat';
-import {getYear, type Period, type PeriodUnit} from './period';
+import {type Period, type PeriodUnit} from './period';
 
 const AXIS_FORMATS: Record<PeriodUnit, Intl.DateTimeFormatOptions> = {
   week: {weekday: 'short', timeZone: 'UTC'},
@@ -16,17 +18,11 @@ export const formatAxisLabel = (
   unit: PeriodUnit,
   locale: Locale,
 ): string =>
-  getDateTimeFormat(locale.languageTag, AXIS_FORMATS[unit]).format(
-    Date.parse(date),
+  capitalizeFirstLetter(
+    getDateTimeFormat(locale.languageTag, AXIS_FORMATS[unit]).format(
+      Date.parse(date),
+    ),
   );
-
-/** Formats a date as `January 2027`. */
-export const formatMonth = (date: string, locale: Locale): string =>
-  getDateTimeFormat(locale.languageTag, {
-    month: 'long',
-    year: 'numeric',
-    timeZone: 'UTC',
-  }).format(Date.parse(date));
 
 export const formatPeriod = (
   {unit, from, to}: Period,
@@ -43,7 +39,7 @@ export const formatPeriod = (
       });
     }
     case 'month':
-      return formatMonth(from, locale);
+      return formatDate(from, 'monthWithYear', locale);
     case 'year':
       return getYear(from);
   }

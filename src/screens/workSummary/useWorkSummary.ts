@@ -1,7 +1,6 @@
 import {useEffect} from 'react';
 
-import {scheduleApi} from '../../api';
-import {workSummaryApi} from '../../api';
+import {scheduleApi, workSummaryApi} from '../../api';
 import type {Period} from './period';
 
 /** The summary query of a period. It refetches after the schedule, which follows live events. */
