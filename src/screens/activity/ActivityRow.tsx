@@ -8,6 +8,7 @@ import {Card} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
 import {useStyles} from '../../context/AppThemeProvider';
 import {useLocale} from '../../context/LocaleProvider';
+import {useHasRoomForIcons} from '../../hooks/useHasRoomForIcons';
 import {radii, spacing, type Theme} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {EntryDetails} from './EntryDetails';
@@ -24,6 +25,7 @@ interface ActivityRowProps {
 export const ActivityRow = memo(({entry, isUnread, now}: ActivityRowProps) => {
   const {t} = useTranslation('activity');
   const locale = useLocale();
+  const hasRoomForIcons = useHasRoomForIcons();
   const styles = useStyles(createStyles);
   const openRecord = useOpenRecord(entry);
 
@@ -31,7 +33,7 @@ export const ActivityRow = memo(({entry, isUnread, now}: ActivityRowProps) => {
     <Card
       onPress={openRecord}
       style={[styles.card, isUnread && styles.unreadCard]}>
-      <IconTile {...ENTRY_ICONS[entry.type]} />
+      {hasRoomForIcons && <IconTile {...ENTRY_ICONS[entry.type]} />}
       <View style={styles.content}>
         <View style={styles.header}>
           <AppText variant="bodyStrong" style={styles.title}>

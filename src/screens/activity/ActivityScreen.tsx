@@ -5,6 +5,7 @@ import {FlatList, type ListRenderItem} from 'react-native';
 import {type ActivityEntry, useGetActivityPagesInfiniteQuery} from '../../api';
 import {fetchNextPageUnlessFailed, flattenPages} from '../../api/paging';
 import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
+import {LIST_WINDOW_SIZE} from '../../components/listWindow';
 import {LoadError} from '../../components/LoadError';
 import {NextPageFooter} from '../../components/NextPageFooter';
 import {Screen} from '../../components/Screen';
@@ -53,6 +54,7 @@ export const ActivityScreen = () => {
       <FlatList
         data={entries}
         renderItem={renderEntry}
+        windowSize={LIST_WINDOW_SIZE}
         onEndReached={() => fetchNextPageUnlessFailed(query)}
         refreshControl={refreshControl}
         contentContainerStyle={contentStyle}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {ActivityEntry} from '../../api';
 import {AppText} from '../../components/AppText';
 import {useLocale} from '../../context/LocaleProvider';
-import {capitalizeFirstLetter} from '../../utils/capitalization';
+import {capitalizeFirstLetter} from '../../utils/text';
 import {RatingStars} from '../reviews/RatingStars';
 import {formatBookingStart} from './entryTimes';
 

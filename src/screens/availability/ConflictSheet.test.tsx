@@ -54,7 +54,8 @@ describe.each([
   test('lists the booking', async () => {
     await pressButton('Save');
 
-    expect(screen.getByText('Fri, Jan 15 · 2:00–3:00 PM')).toBeOnTheScreen();
+    expect(screen.getByText('Fri, Jan 15')).toBeOnTheScreen();
+    expect(screen.getByText('2:00–3:00 PM')).toBeOnTheScreen();
     expect(screen.getByText('Swedish massage · Maya Reyes')).toBeOnTheScreen();
   });
 

@@ -10,7 +10,7 @@ import {Chip} from '../../components/Chip';
 import {useStyles} from '../../context/AppThemeProvider';
 import {useLocale} from '../../context/LocaleProvider';
 import {spacing, type Theme} from '../../theme';
-import {capitalizeFirstLetter} from '../../utils/capitalization';
+import {capitalizeFirstLetter} from '../../utils/text';
 import {formatRange} from './clockTime';
 import {formatWeekday, WEEKDAYS} from './week';
 

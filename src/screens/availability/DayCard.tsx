@@ -8,7 +8,7 @@ import {Toggle} from '../../components/Toggle';
 import {useStyles} from '../../context/AppThemeProvider';
 import {useLocale} from '../../context/LocaleProvider';
 import {spacing, type Theme} from '../../theme';
-import {capitalizeFirstLetter} from '../../utils/capitalization';
+import {capitalizeFirstLetter} from '../../utils/text';
 import {AddRangeButton} from './AddRangeButton';
 import {CopyDayButton} from './CopyDayButton';
 import {hasOverlap} from './ranges';

@@ -39,13 +39,14 @@ export const SaveBar = ({isSaving, onDiscard, onSave}: SaveBarProps) => {
           isCompact
           isDisabled={isSaving}
           onPress={() => setIsConfirmingDiscard(true)}
+          style={styles.button}
         />
         <Button
           label={t('common:save')}
           isCompact
           isBusy={isSaving}
           onPress={onSave}
-          style={styles.saveButton}
+          style={styles.button}
         />
       </View>
       <DiscardDialog
@@ -58,7 +59,13 @@ export const SaveBar = ({isSaving, onDiscard, onSave}: SaveBarProps) => {
 };
 
 const styles = StyleSheet.create({
-  status: {flexGrow: 1},
-  buttons: {flexDirection: 'row', gap: spacing.gap},
-  saveButton: {minWidth: 88},
+  status: {flexGrow: 9},
+  buttons: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.gap,
+  },
+  button: {flexGrow: 1, minWidth: 88},
 });

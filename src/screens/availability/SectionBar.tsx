@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {FilterChipGroup} from '../../components/FilterChipGroup';
@@ -24,13 +24,21 @@ export const SectionBar = ({
   const {t} = useTranslation('availability');
   return (
     <View style={styles.bar}>
-      <FilterChipGroup
-        label={t('sections.label')}
-        options={SECTIONS}
-        selectedOption={selectedSection}
-        getLabel={section => t(`sections.${section}`)}
-        onSelect={onSelect}
-      />
+      {/* The bar stays above the list, so large chips scroll instead of taking a second row. */}
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        style={styles.chips}
+        contentContainerStyle={styles.chipsContent}>
+        <FilterChipGroup
+          label={t('sections.label')}
+          options={SECTIONS}
+          selectedOption={selectedSection}
+          getLabel={section => t(`sections.${section}`)}
+          onSelect={onSelect}
+        />
+      </ScrollView>
       {weeklyMinutes > 0 && (
         <AppText aria-live="polite" variant="caption" color="textSecondary">
           {t('week.total', {duration: formatDuration(weeklyMinutes)})}
@@ -50,4 +58,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.gap,
   },
+  chips: {flexGrow: 0, marginHorizontal: -spacing.gutter},
+  chipsContent: {paddingHorizontal: spacing.gutter},
 });

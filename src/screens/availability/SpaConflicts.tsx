@@ -6,8 +6,7 @@ import {useStyles} from '../../context/AppThemeProvider';
 import {useLocale} from '../../context/LocaleProvider';
 import {radii, spacing, type Theme} from '../../theme';
 import {formatBookingTime} from '../../utils/bookings';
-import {capitalizeFirstLetter} from '../../utils/capitalization';
-import {joinDetails} from '../../utils/text';
+import {capitalizeFirstLetter, joinDetails} from '../../utils/text';
 import {formatDate} from '../../utils/timeFormat';
 import {CallSpaButton} from '../joinSpa/CallSpaButton';
 

@@ -5,6 +5,7 @@ import {
   launchSignedInApp,
   pressButton,
   pressControl,
+  readStoredText,
 } from '../../../dev/testing/app';
 
 const FEED_URL = 'https://vetiver.example/calendars/secret-token.ics';
@@ -81,10 +82,8 @@ describe('with the feed on', () => {
     expect(services.sharing.sharedLinks).toEqual([FEED_URL]);
   });
 
-  test('the URL is not stored', () => {
-    expect([...services.storage.items.values()].join()).not.toContain(
-      'secret-token',
-    );
+  test('the URL is not stored', async () => {
+    expect(await readStoredText(services)).not.toContain('secret-token');
   });
 
   test('cancelling the confirmation keeps the feed on', async () => {

@@ -22,14 +22,13 @@ export const LeadTimePicker = ({leadMin, onSelect}: LeadTimePickerProps) => {
         aria-label={t('settings.leadTime')}
         style={styles.options}>
         {LEAD_OPTIONS_MIN.map(option => (
-          <View key={option} style={styles.option}>
-            <FilterChip
-              label={String(option)}
-              accessibilityLabel={t('settings.leadOption', {count: option})}
-              isSelected={option === leadMin}
-              onSelect={() => onSelect(option)}
-            />
-          </View>
+          <FilterChip
+            key={option}
+            label={String(option)}
+            accessibilityLabel={t('settings.leadOption', {count: option})}
+            isSelected={option === leadMin}
+            onSelect={() => onSelect(option)}
+          />
         ))}
       </View>
     </View>
@@ -38,6 +37,10 @@ export const LeadTimePicker = ({leadMin, onSelect}: LeadTimePickerProps) => {
 
 const styles = StyleSheet.create({
   container: {gap: spacing.xs, paddingVertical: spacing.gap},
-  options: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
-  option: {flexGrow: 1},
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
 });

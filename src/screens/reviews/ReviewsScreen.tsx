@@ -6,6 +6,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import type {RatingFilter, Review} from '../../api';
 import {fetchNextPageUnlessFailed} from '../../api/paging';
 import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
+import {LIST_WINDOW_SIZE} from '../../components/listWindow';
 import {NextPageFooter} from '../../components/NextPageFooter';
 import {Screen} from '../../components/Screen';
 import {useLocale} from '../../context/LocaleProvider';
@@ -50,6 +51,7 @@ export const ReviewsScreen = () => {
         ref={listRef}
         data={reviews}
         renderItem={({item}) => <ReviewCard review={item} today={today} />}
+        windowSize={LIST_WINDOW_SIZE}
         onEndReached={() => fetchNextPageUnlessFailed(filteredQuery)}
         refreshControl={refreshControl}
         contentContainerStyle={contentStyle}

@@ -6,6 +6,7 @@ import {
   pressButton,
   pressControl,
   pullToRefresh,
+  readStoredText,
   relaunchApp,
   setAppState,
   settleApp,
@@ -72,8 +73,8 @@ test('paging continues from a rehydrated page', async () => {
 describe('with two pages loaded', () => {
   beforeEach(scrollToEnd);
 
-  test('only the first page is stored', () => {
-    const storedText = [...device.services.storage.items.values()].join();
+  test('only the first page is stored', async () => {
+    const storedText = await readStoredText(device.services);
 
     expect(storedText.match(/(?<=Comment )\w/g)).toEqual(['A', 'B', 'C']);
   });

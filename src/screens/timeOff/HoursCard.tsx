@@ -6,7 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {useLocale} from '../../context/LocaleProvider';
 import {spacing} from '../../theme';
-import {capitalizeFirstLetter} from '../../utils/capitalization';
+import {capitalizeFirstLetter} from '../../utils/text';
 import {formatDate} from '../../utils/timeFormat';
 import {AddRangeButton} from '../availability/AddRangeButton';
 import {RangesEditor} from '../availability/RangesEditor';

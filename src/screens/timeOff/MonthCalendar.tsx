@@ -4,7 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {useLocale} from '../../context/LocaleProvider';
-import {sizes, spacing} from '../../theme';
+import {MAX_BAR_FONT_SCALE, sizes, spacing} from '../../theme';
 import {formatDate} from '../../utils/timeFormat';
 import {WEEKDAYS} from '../availability/week';
 import {CalendarLegend} from './CalendarLegend';
@@ -65,6 +65,7 @@ export const MonthCalendar = ({
             variant="captionStrong"
             color="textSecondary"
             isCentered
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.column}>
             {formatDate(date, 'weekdayInitial', locale)}
           </AppText>

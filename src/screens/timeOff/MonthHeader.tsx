@@ -5,7 +5,7 @@ import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
 import {useLocale} from '../../context/LocaleProvider';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {capitalizeFirstLetter} from '../../utils/capitalization';
+import {capitalizeFirstLetter} from '../../utils/text';
 import {formatDate} from '../../utils/timeFormat';
 import {getNextMonth, getPreviousMonth} from './month';
 

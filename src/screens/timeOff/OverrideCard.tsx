@@ -8,9 +8,11 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {IconTile} from '../../components/IconTile';
 import {useLocale} from '../../context/LocaleProvider';
+import {useHasRoomForIcons} from '../../hooks/useHasRoomForIcons';
 import {spacing} from '../../theme';
-import {capitalizeFirstLetter} from '../../utils/capitalization';
+import {capitalizeFirstLetter} from '../../utils/text';
 import {includesDate} from './dateRange';
+import {getOverrideKind} from './overrides';
 import {describeOverride, formatDateRange} from './overrideText';
 
 interface OverrideCardProps {
@@ -18,10 +20,16 @@ interface OverrideCardProps {
   today: string;
 }
 
+const KIND_ICONS = {
+  daysOff: {icon: 'beach', tone: 'primary'},
+  hours: {icon: 'clock-edit-outline', tone: 'warning'},
+} as const;
+
 export const OverrideCard = ({override, today}: OverrideCardProps) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const locale = useLocale();
+  const hasRoomForIcons = useHasRoomForIcons();
 
   return (
     <Card
@@ -29,10 +37,8 @@ export const OverrideCard = ({override, today}: OverrideCardProps) => {
         navigation.navigate('TimeOffEditor', {overrideId: override.id})
       }
       style={styles.card}>
-      {override.ranges.length === 0 ? (
-        <IconTile icon="beach" />
-      ) : (
-        <IconTile icon="clock-edit-outline" tone="warning" />
+      {hasRoomForIcons && (
+        <IconTile {...KIND_ICONS[getOverrideKind(override)]} />
       )}
       <View style={styles.text}>
         {includesDate(override, today) && (
@@ -47,7 +53,7 @@ export const OverrideCard = ({override, today}: OverrideCardProps) => {
           {describeOverride(override, locale)}
         </AppText>
       </View>
-      <Icon name="chevron-right" />
+      {hasRoomForIcons && <Icon name="chevron-right" />}
     </Card>
   );
 };

@@ -8,7 +8,7 @@ import {Button} from '../../components/Button';
 import {InlineError} from '../../components/InlineError';
 import {useLocale} from '../../context/LocaleProvider';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {capitalizeFirstLetter} from '../../utils/capitalization';
+import {capitalizeFirstLetter} from '../../utils/text';
 import type {OverrideKind} from './overrides';
 import {describeOverride, formatDateRange} from './overrideText';
 
@@ -85,6 +85,6 @@ const SelectionSummary = ({kind, input, today}: SelectionSummaryProps) => {
 };
 
 const styles = StyleSheet.create({
-  summary: {flexGrow: 1, flexShrink: 1},
-  saveButton: {minWidth: 96},
+  summary: {flexGrow: 9, flexShrink: 1},
+  saveButton: {flexGrow: 1, minWidth: 96},
 });

@@ -3,8 +3,7 @@ import {getDaysInMonth} from 'date-fns/getDaysInMonth';
 import {getWeeksInMonth} from 'date-fns/getWeeksInMonth';
 import {parseISO} from 'date-fns/parseISO';
 
-import {getWeekday} from '../../utils/dateParts';
-import {addDaysToDate} from '../../utils/spaTime';
+import {addDaysToDate, getWeekday} from '../../utils/spaTime';
 import {WEEKDAYS} from '../availability/week';
 
 export const getMonth = (date: string): string => date.replace(/\d\d$/, '01');

@@ -1,7 +1,7 @@
 import type {OverrideInputRequest, TimeRange} from '../../api';
 import {i18next} from '../../i18n';
 import type {Locale} from '../../services/Localization';
-import {getYear} from '../../utils/dateParts';
+import {getYear} from '../../utils/spaTime';
 import {formatDate, preventLineBreaks} from '../../utils/timeFormat';
 import {formatRange} from '../availability/clockTime';
 import {countDays, type DateRange} from './dateRange';

@@ -6,7 +6,7 @@ import {
   type OverrideInputRequest,
   type TimeRange,
 } from '../../api';
-import {getWeekday} from '../../utils/dateParts';
+import {getWeekday} from '../../utils/spaTime';
 import {DEFAULT_RANGE} from '../availability/ranges';
 import {
   createOneDayRange,

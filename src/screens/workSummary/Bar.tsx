@@ -3,7 +3,7 @@ import {type DimensionValue, StyleSheet, View} from 'react-native';
 import {AppText, type AppTextProps} from '../../components/AppText';
 import {Touchable} from '../../components/Touchable';
 import {useStyles} from '../../context/AppThemeProvider';
-import {MAX_BAR_FONT_SCALE, sizes, type Theme} from '../../theme';
+import {sizes, type Theme} from '../../theme';
 
 interface BarProps {
   width: DimensionValue;
@@ -16,6 +16,9 @@ interface BarProps {
   isDisabled: boolean;
   onPress: () => void;
 }
+
+// Keeps the values of adjacent bars apart. Each bar's accessible name states its value in full.
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 export const Bar = ({
   width,
@@ -60,7 +63,7 @@ export const BarLabel = (props: AppTextProps) => (
     isCentered
     numberOfLines={1}
     adjustsFontSizeToFit
-    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+    maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
     {...props}
   />
 );

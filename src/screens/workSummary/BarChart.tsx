@@ -5,7 +5,7 @@ import type {WorkSummary} from '../../api';
 import {AppText} from '../../components/AppText';
 import {useLocale} from '../../context/LocaleProvider';
 import {spacing} from '../../theme';
-import {getWeekday} from '../../utils/dateParts';
+import {getWeekday} from '../../utils/spaTime';
 import {formatDate} from '../../utils/timeFormat';
 import {Bar, BarLabel} from './Bar';
 import {formatBarValue, type Metric, ZERO_TOTALS} from './metrics';

@@ -15,7 +15,7 @@ import {useContentStyle} from '../../hooks/useContentStyle';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {useAppSelector} from '../../store/hooks';
 import {attachSpas, selectApprovedSpas} from '../../store/selectors';
-import {capitalizeFirstLetter} from '../../utils/capitalization';
+import {capitalizeFirstLetter} from '../../utils/text';
 import {formatDate} from '../../utils/timeFormat';
 import {BookingRow} from '../bookings/BookingRow';
 

@@ -71,5 +71,10 @@ const createStyles = ({colors}: Theme) =>
     },
     halfWidthCard: {minWidth: '48%'},
     selectedCard: {borderColor: colors.primary},
-    note: {flexDirection: 'row', gap: 6, paddingHorizontal: spacing.xs},
+    note: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      paddingHorizontal: spacing.xs,
+    },
   });

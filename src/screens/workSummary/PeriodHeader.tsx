@@ -6,7 +6,7 @@ import {IconButton} from '../../components/IconButton';
 import {useLocale} from '../../context/LocaleProvider';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {spacing} from '../../theme';
-import {capitalizeFirstLetter} from '../../utils/capitalization';
+import {capitalizeFirstLetter} from '../../utils/text';
 import {getNextPeriod, getPreviousPeriod, type Period} from './period';
 import {formatPeriod} from './periodFormat';
 
@@ -38,7 +38,11 @@ export const PeriodHeader = ({
           label={t(`previous.${period.unit}`)}
           onPress={() => onChangePeriod(getPreviousPeriod(period))}
         />
-        <AppText role="heading" variant="labelStrong" isCentered>
+        <AppText
+          role="heading"
+          variant="labelStrong"
+          isCentered
+          style={styles.title}>
           {capitalizeFirstLetter(title)}
         </AppText>
         <IconButton
@@ -69,5 +73,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  title: {paddingVertical: spacing.gap},
   headline: {alignSelf: 'center', marginTop: -spacing.gap},
 });

@@ -1,9 +1,9 @@
 import {i18next} from '../../i18n';
 import type {Locale} from '../../services/Localization';
 import type {SharedFile} from '../../services/Sharing';
-import {getYear, getYearMonth} from '../../utils/dateParts';
 import {getNumberFormat} from '../../utils/intl';
-import {type Period} from './period';
+import {getYear} from '../../utils/spaTime';
+import {getYearMonth, type Period} from './period';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const RESERVED_CHARACTERS = /[\s"%*/:<>?\\|]+/g;

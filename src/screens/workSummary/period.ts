@@ -2,8 +2,12 @@ import {daysInWeek, monthsInYear} from 'date-fns/constants';
 import {getDaysInMonth} from 'date-fns/getDaysInMonth';
 import {parseISO} from 'date-fns/parseISO';
 
-import {getWeekday, getYear, getYearMonth} from '../../utils/dateParts';
-import {addDaysToDate, countDaysBetween} from '../../utils/spaTime';
+import {
+  addDaysToDate,
+  countDaysBetween,
+  getWeekday,
+  getYear,
+} from '../../utils/spaTime';
 
 export const PERIOD_UNITS = ['week', 'month', 'year'] as const;
 export type PeriodUnit = (typeof PERIOD_UNITS)[number];
@@ -14,6 +18,9 @@ export interface Period {
   from: string;
   to: string;
 }
+
+export const getYearMonth = (date: string): string =>
+  date.slice(0, 'YYYY-MM'.length);
 
 /** The week, month or year that contains `date`. */
 export const getPeriod = (unit: PeriodUnit, date: string): Period => {

@@ -1,8 +1,8 @@
 import {i18next} from '../../i18n';
 import type {Locale} from '../../services/Localization';
-import {capitalizeFirstLetter} from '../../utils/capitalization';
-import {getYear} from '../../utils/dateParts';
 import {getDateTimeFormat} from '../../utils/intl';
+import {getYear} from '../../utils/spaTime';
+import {capitalizeFirstLetter} from '../../utils/text';
 import {formatDate} from '../../utils/timeFormat';
 import {type Period, type PeriodUnit} from './period';
 
