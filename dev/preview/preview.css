@@ -43,6 +43,11 @@ body {
   outline: none;
 }
 
+/* A browser scrolls a view with `overflow: hidden` to reveal a focused control. A phone does not. */
+#phone [role='dialog'] > div {
+  overflow: clip !important;
+}
+
 .system-banner {
   position: fixed;
   inset: 8px 0 auto;

@@ -12,6 +12,7 @@ import {localization} from './services/localization';
 export interface LaunchOptions {
   /** Null launches the app signed out. */
   session: SignIn | null;
+  keystoreEntries?: [key: string, value: string][];
   fontScale: number;
 }
 
@@ -31,12 +32,15 @@ const services = {
 
 window.services = services;
 
-window.launchApp = async ({session, fontScale}) => {
+window.launchApp = async ({session, keystoreEntries = [], fontScale}) => {
   if (fontScale !== 1) {
     emulateFontScale(fontScale);
   }
   if (session) {
     await storeSession(services, session);
+  }
+  for (const [key, value] of keystoreEntries) {
+    await services.keystore.setItem(key, value);
   }
   mountApp(<App services={services} />);
 };

@@ -2,11 +2,14 @@ import type {Page} from '@playwright/test';
 
 import {THERAPIST_ID} from '../../api/builders';
 import type {InMemoryApi} from '../../api/InMemoryApi';
+import {FakeStorage} from '../../services/FakeStorage';
 
 type Role = Parameters<Page['getByRole']>[0];
 
 /** The steps of a scenario. A string matches the whole name or, failing that, a part of it. */
 export class AppDriver {
+  /** Copied into the app's keystore by `launchSignedIn`. */
+  readonly initialKeystore = new FakeStorage();
   private readonly page: Page;
   private readonly api: InMemoryApi;
   private readonly fontScale: number;
@@ -20,6 +23,7 @@ export class AppDriver {
   async launchSignedIn(): Promise<void> {
     await this.page.evaluate(options => window.launchApp(options), {
       fontScale: this.fontScale,
+      keystoreEntries: [...this.initialKeystore.items],
       session: {
         accessToken: 'stored-access-token',
         therapistId: THERAPIST_ID,

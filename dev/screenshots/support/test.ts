@@ -25,11 +25,13 @@ export interface VariantOptions {
   hasLongNames: boolean;
 }
 
+export type Translate = TFunction<['common', ...(keyof typeof en)[]]>;
+
 interface ScenarioFixtures {
   api: InMemoryApi;
   app: AppDriver;
   /** Translates into the language of the variant. */
-  t: TFunction<['common', ...(keyof typeof en)[]]>;
+  t: Translate;
   emulatePhone: (phone: Phone) => Promise<void>;
   inspectState: () => Promise<void>;
 }
