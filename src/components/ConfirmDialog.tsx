@@ -1,10 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Dialog, Portal} from 'react-native-paper';
+import {Modal} from 'react-native-paper';
+import Animated, {FadeIn} from 'react-native-reanimated';
 
-import {radii, spacing} from '../theme';
+import {useStyles} from '../context/AppThemeProvider';
+import {radii, spacing, type Theme, TRANSITION_DURATION_MS} from '../theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
+import {ModalPortal} from './ModalHost';
+import {ModalTitle} from './ModalTitle';
 
 interface ConfirmDialogProps {
   isOpen: boolean;
@@ -18,6 +22,9 @@ interface ConfirmDialogProps {
   onCancel: () => void;
 }
 
+// Reanimated skips it when the system reduces motion.
+const ENTERING_ANIMATION = FadeIn.duration(TRANSITION_DURATION_MS);
+
 export const ConfirmDialog = ({
   isOpen,
   title,
@@ -30,45 +37,57 @@ export const ConfirmDialog = ({
   onCancel,
 }: ConfirmDialogProps) => {
   const {t} = useTranslation();
-  // Portals stack in mounting order, so a dialog mounts on opening to appear above a sheet.
+  const styles = useStyles(createStyles);
   if (!isOpen) {
     return null;
   }
   return (
-    <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <ScrollView>
-          <View role="alertdialog" aria-label={title} style={styles.content}>
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
-            <AppText color="textSecondary" style={styles.message}>
-              {message}
-            </AppText>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'destructive' : 'primary'}
-              isBusy={isBusy}
-              onPress={onConfirm}
-            />
-            <Button
-              label={cancelLabel ?? t('cancel')}
-              variant="tonal"
-              onPress={onCancel}
-            />
-          </View>
-        </ScrollView>
-      </Dialog>
-    </Portal>
+    <ModalPortal isOpen>
+      <Animated.View
+        entering={ENTERING_ANIMATION}
+        style={StyleSheet.absoluteFill}>
+        <Modal
+          visible
+          overlayAccessibilityLabel={t('dismissDialog')}
+          onDismiss={onCancel}
+          contentContainerStyle={styles.dialog}>
+          <ScrollView>
+            <View
+              role="alertdialog"
+              aria-modal
+              aria-label={title}
+              style={styles.content}>
+              <ModalTitle variant="title">{title}</ModalTitle>
+              <AppText color="textSecondary" style={styles.message}>
+                {message}
+              </AppText>
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'destructive' : 'primary'}
+                isBusy={isBusy}
+                onPress={onConfirm}
+              />
+              <Button
+                label={cancelLabel ?? t('cancel')}
+                variant="tonal"
+                onPress={onCancel}
+              />
+            </View>
+          </ScrollView>
+        </Modal>
+      </Animated.View>
+    </ModalPortal>
   );
 };
 
-const styles = StyleSheet.create({
-  dialog: {maxHeight: '90%', borderRadius: radii.largeCard},
-  content: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
-  },
-  message: {marginBottom: spacing.gap},
-});
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    dialog: {
+      maxHeight: '90%',
+      marginHorizontal: spacing.gutter,
+      borderRadius: radii.largeCard,
+      backgroundColor: colors.surface,
+    },
+    content: {gap: spacing.sm, padding: spacing.lg},
+    message: {marginBottom: spacing.gap},
+  });

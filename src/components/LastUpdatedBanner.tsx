@@ -1,8 +1,10 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useStyles} from '../context/AppThemeProvider';
 import {useLocale} from '../context/LocaleProvider';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useTimeSelector} from '../hooks/useCurrentTime';
 import {spacing, type Theme} from '../theme';
 import {isRequestError, NO_CONNECTION} from '../utils/requestErrors';
@@ -43,12 +45,17 @@ const BannerContent = ({isOffline, updatedAt}: BannerContentProps) => {
     date === today
       ? clockTime
       : `${formatDate(date, 'short', locale)}, ${clockTime}`;
+  const message = t(isOffline ? 'lastUpdated.offline' : 'lastUpdated.failed', {
+    time,
+  });
+  // Every mounted screen has a banner, and only the visible one speaks.
+  useAnnouncement(useIsFocused() ? message : undefined);
 
   return (
-    <View accessible role="status" aria-live="polite" style={styles.banner}>
+    <View accessible role="status" style={styles.banner}>
       <Icon name="cloud-off-outline" color="warning" size={18} />
       <AppText variant="captionStrong" color="warning">
-        {t(isOffline ? 'lastUpdated.offline' : 'lastUpdated.failed', {time})}
+        {message}
       </AppText>
     </View>
   );

@@ -3,15 +3,15 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
-import {type PropsWithChildren, useEffect, useRef} from 'react';
+import {type PropsWithChildren, useEffect, useRef, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
-import {Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useStyles} from '../context/AppThemeProvider';
 import {useBackButton} from '../hooks/useBackButton';
 import {useDebouncedValue} from '../hooks/useDebouncedValue';
 import {radii, type Theme, TRANSITION_DURATION_MS} from '../theme';
+import {ModalPortal} from './ModalHost';
 
 interface SheetProps extends PropsWithChildren {
   /** The accessible name of the dialog. */
@@ -29,16 +29,23 @@ const FULL_HEIGHT_SNAP_POINTS = ['96%'];
  * only while it shows, so their state starts afresh each time it opens.
  */
 export const Sheet = (props: SheetProps) => {
-  const wasRecentlyOpen = useDebouncedValue(
-    props.isOpen,
-    TRANSITION_DURATION_MS,
-  );
-  // It stays mounted until the closing animation ends.
-  return props.isOpen || wasRecentlyOpen ? (
-    <Portal>
+  const {isOpen} = props;
+  const wasRecentlyOpen = useDebouncedValue(isOpen, TRANSITION_DURATION_MS);
+  const openingCount = useOpeningCount(isOpen);
+  // It stays mounted until the closing animation ends, unless a new opening replaces it.
+  return isOpen || wasRecentlyOpen ? (
+    <ModalPortal key={openingCount} isOpen={isOpen}>
       <MountedSheet {...props} />
-    </Portal>
+    </ModalPortal>
   ) : null;
+};
+
+const useOpeningCount = (isOpen: boolean): number => {
+  const [previous, setPrevious] = useState({isOpen, count: 0});
+  if (isOpen !== previous.isOpen) {
+    setPrevious({isOpen, count: previous.count + (isOpen ? 1 : 0)});
+  }
+  return previous.count;
 };
 
 const MountedSheet = ({
@@ -55,14 +62,22 @@ const MountedSheet = ({
     duration: TRANSITION_DURATION_MS,
   });
 
-  useBackButton(onClose);
+  const isClosingRef = useRef(false);
+
+  // The library also reports the end of a requested closing, which can follow the next opening.
+  const handleDismiss = (): void => {
+    if (!isClosingRef.current) {
+      onClose();
+    }
+  };
+
+  useBackButton(handleDismiss);
 
   useEffect(() => {
-    if (isOpen) {
-      sheetRef.current?.expand();
-    } else {
+    if (!isOpen) {
+      isClosingRef.current = true;
       Keyboard.dismiss();
-      sheetRef.current?.close();
+      sheetRef.current?.forceClose();
     }
   }, [isOpen]);
 
@@ -71,6 +86,7 @@ const MountedSheet = ({
       role="dialog"
       aria-modal
       aria-label={label}
+      onAccessibilityEscape={handleDismiss}
       style={[StyleSheet.absoluteFill, styles.layer]}>
       <BottomSheet
         ref={sheetRef}
@@ -86,7 +102,7 @@ const MountedSheet = ({
         enablePanDownToClose
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
         topInset={insets.top}
-        onClose={onClose}>
+        onClose={handleDismiss}>
         {children}
       </BottomSheet>
     </View>

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../theme';
-import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {ModalTitle} from './ModalTitle';
 
 interface SheetHeaderProps {
   title: string;
@@ -14,9 +14,7 @@ export const SheetHeader = ({title, onClose}: SheetHeaderProps) => {
   const {t} = useTranslation();
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="heading">
-        {title}
-      </AppText>
+      <ModalTitle variant="heading">{title}</ModalTitle>
       <IconButton icon="close" label={t('close')} onPress={onClose} />
     </View>
   );

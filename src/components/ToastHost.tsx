@@ -1,10 +1,19 @@
 import {StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 
 import {useAppTheme} from '../context/AppThemeProvider';
 import {useAnnouncement} from '../hooks/useAnnouncement';
-import {cardShadow, radii, sizes, spacing, tones} from '../theme';
+import {useBottomInset} from '../hooks/useBottomInset';
+import {
+  cardShadow,
+  radii,
+  sizes,
+  spacing,
+  tones,
+  TRANSITION_DURATION_MS,
+} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import type {ToastType} from './toasts';
@@ -21,13 +30,24 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastMessage type="error" message={text1} />,
 };
 
-/** Shows toasts below the top bar, so that they never cover its buttons. */
+/** The height of an action bar, which is slightly taller than the tab bar. */
+const BOTTOM_BAR_HEIGHT = sizes.control + 2 * spacing.gap;
+
+/** Shows toasts above the bottom bar or the keyboard. Touches pass through them. */
 export const ToastHost = () => {
   const insets = useSafeAreaInsets();
+  const coveredHeight = Math.max(
+    useBottomInset(),
+    insets.bottom + BOTTOM_BAR_HEIGHT,
+  );
+  const duration = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + sizes.topBar + spacing.sm}
+      position="bottom"
+      bottomOffset={coveredHeight + spacing.sm}
+      avoidKeyboard={false}
+      animationConfig={{type: 'timing', duration}}
     />
   );
 };
@@ -58,6 +78,7 @@ const ToastMessage = ({type, message}: ToastMessageProps) => {
 
 const styles = StyleSheet.create({
   toast: {
+    pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'stretch',

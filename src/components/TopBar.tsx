@@ -1,10 +1,10 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAppTheme} from '../context/AppThemeProvider';
-import {MAX_BAR_FONT_SCALE, sizes, spacing} from '../theme';
+import {sizes, spacing} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Logo} from './Logo';
@@ -15,11 +15,14 @@ interface TopBarProps extends PropsWithChildren {
   onBack?: () => void;
 }
 
+const NARROW_SCREEN_WIDTH = 360;
+
 /** The brand-colored bar of a screen. Its children are the actions on the right. */
 export const TopBar = ({title, onBack, children}: TopBarProps) => {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
 
   return (
     <View style={{paddingTop: insets.top, backgroundColor: colors.brand}}>
@@ -37,9 +40,12 @@ export const TopBar = ({title, onBack, children}: TopBarProps) => {
           {title === undefined && <Logo size={26} />}
           <AppText
             role="heading"
-            variant="title"
+            variant={isNarrow ? 'heading' : 'title'}
             color="onBrand"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            // As in the system's navigation bars, the title keeps to one line of a fixed height.
+            allowFontScaling={false}
+            adjustsFontSizeToFit
+            numberOfLines={1}>
             {title ?? t('appName')}
           </AppText>
         </View>
@@ -58,6 +64,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gutter,
     paddingRight: spacing.sm,
   },
-  back: {marginLeft: -spacing.gutter},
+  back: {marginLeft: -spacing.gutter, marginRight: -spacing.sm},
   title: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
 });

@@ -1,7 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {useMemo} from 'react';
-import {Portal} from 'react-native-paper';
 
+import {ModalHost} from '../components/ModalHost';
 import {useAppTheme} from '../context/AppThemeProvider';
 import {useLiveUpdates} from '../hooks/useLiveUpdates';
 import {useServerSync} from '../hooks/useServerSync';
@@ -26,19 +26,19 @@ export const NavigationRoot = () => {
       linking={linking}
       documentTitle={{enabled: false}}>
       {/* The SOS sheet renders here: above the Lock screen and below the toasts. */}
-      <Portal.Host>
+      <ModalHost>
         <LockGate>
           <ErrorBoundary isSosAvailable>
             {/* Sheets and dialogs render here, where they can navigate and the lock hides them. */}
-            <Portal.Host>
+            <ModalHost>
               <RootNavigator />
-            </Portal.Host>
+            </ModalHost>
             <PendingLinkOpener {...pendingLink} />
             <NotificationPermissionPrompt />
           </ErrorBoundary>
         </LockGate>
         <SosSheet />
-      </Portal.Host>
+      </ModalHost>
     </NavigationContainer>
   );
 };

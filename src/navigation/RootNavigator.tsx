@@ -3,6 +3,7 @@ import {
   type NativeStackHeaderProps,
 } from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import {ActivityScreen} from '../screens/activity/ActivityScreen';
 import {AppLockScreen} from '../screens/appLock/AppLockScreen';
@@ -26,6 +27,7 @@ import {
   selectHasProfile,
   selectTherapistId,
 } from '../store/session/sessionSlice';
+import {TRANSITION_DURATION_MS} from '../theme';
 import {AppHeader} from './AppHeader';
 import {MainTabs} from './MainTabs';
 import type {RootRoutes} from './routes';
@@ -40,11 +42,17 @@ export const RootNavigator = () => {
   const {t} = useTranslation('navigation');
   const isSignedIn = useAppSelector(selectTherapistId) !== null;
   const hasProfile = useAppSelector(selectHasProfile);
+  const isMotionReduced = useReducedMotion();
 
   return (
     <Stack.Navigator
-      // On iOS, react-native-screens overrides <StatusBar> with each screen's own style.
-      screenOptions={{headerShown: false, statusBarStyle: 'light'}}>
+      screenOptions={{
+        animation: isMotionReduced ? 'fade' : 'default',
+        animationDuration: TRANSITION_DURATION_MS,
+        headerShown: false,
+        // On iOS, react-native-screens overrides <StatusBar> with each screen's own style.
+        statusBarStyle: 'light',
+      }}>
       {!isSignedIn && (
         <>
           <Stack.Screen name="PhoneSignIn" component={PhoneSignInScreen} />

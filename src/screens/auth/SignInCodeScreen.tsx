@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {useVerifySignInCodeMutation} from '../../api';
 import {Button} from '../../components/Button';
 import {CODE_LENGTH, CodeField} from '../../components/CodeField';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {getErrorMessage} from '../../i18n/errorMessage';
 import {useAppDispatch} from '../../store/hooks';
 import {startSession} from '../../store/session/sessionThunks';
@@ -25,6 +26,9 @@ export const SignInCodeScreen = ({route}: SignInCodeScreenProps) => {
   const [verifySignInCode, {isLoading}] = useVerifySignInCodeMutation();
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
+  const subtitle = t('code.subtitle', {lastDigits: phone.slice(-4)});
+  // The code field takes the focus, so a screen reader would skip the subtitle.
+  useAnnouncement(subtitle);
 
   const submitCode = async (completeCode: string): Promise<void> => {
     setErrorMessage(undefined);
@@ -48,9 +52,7 @@ export const SignInCodeScreen = ({route}: SignInCodeScreenProps) => {
   };
 
   return (
-    <AuthLayout
-      title={t('code.title')}
-      subtitle={t('code.subtitle', {lastDigits: phone.slice(-4)})}>
+    <AuthLayout title={t('code.title')} subtitle={subtitle}>
       <CodeField
         label={t('code.label')}
         code={code}

@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
-import {Icon} from '../../components/Icon';
+import {Icon, type IconName} from '../../components/Icon';
 import {Notice} from '../../components/Notice';
 import {useLocale} from '../../context/LocaleProvider';
 import {useCurrentTime, useTimeSelector} from '../../hooks/useCurrentTime';
@@ -14,12 +14,16 @@ import {useAppSelector} from '../../store/hooks';
 import {selectHasSeveralSpas, type SpaBooking} from '../../store/selectors';
 import {spacing} from '../../theme';
 import {formatBookingTime} from '../../utils/bookings';
-import {joinDetails} from '../../utils/text';
 import {describeCheckIn} from './checkInStatus';
 import {describeCountdown} from './featuredBooking';
 
 interface FeaturedBookingProps {
   booking: SpaBooking;
+}
+
+interface BookingDetailProps {
+  icon: IconName;
+  text: string | undefined;
 }
 
 export const FeaturedBookingCard = ({booking}: FeaturedBookingProps) => {
@@ -44,29 +48,37 @@ export const FeaturedBookingCard = ({booking}: FeaturedBookingProps) => {
               <Chip label={t('featured.codeRequired')} icon="dialpad" />
             )}
           </View>
+          <AppText variant="label" color="textSecondary">
+            {booking.serviceName}
+          </AppText>
         </View>
         <Icon name="chevron-right" />
       </View>
-      <AppText variant="label" color="textSecondary">
-        {joinDetails(
-          booking.serviceName,
-          formatBookingTime(booking, locale),
-          booking.room,
-          hasSeveralSpas && booking.spa.name,
+      <View style={styles.details}>
+        <BookingDetail
+          icon="clock-outline"
+          text={formatBookingTime(booking, locale)}
+        />
+        <BookingDetail icon="door" text={booking.room} />
+        {hasSeveralSpas && (
+          <BookingDetail icon="spa-outline" text={booking.spa.name} />
         )}
-      </AppText>
-      {firstNoteLine ? (
-        <View style={styles.row}>
-          <Icon name="note-text-outline" size={18} />
-          <AppText variant="label" numberOfLines={2}>
-            {firstNoteLine}
-          </AppText>
-        </View>
-      ) : null}
+      </View>
+      <BookingDetail icon="note-text-outline" text={firstNoteLine} />
       <CheckInNotice booking={booking} />
     </Card>
   );
 };
+
+const BookingDetail = ({icon, text}: BookingDetailProps) =>
+  text ? (
+    <View style={styles.detail}>
+      <Icon name={icon} size={18} />
+      <AppText variant="label" numberOfLines={2}>
+        {text}
+      </AppText>
+    </View>
+  ) : null;
 
 const CountdownText = ({booking}: FeaturedBookingProps) => {
   const {t} = useTranslation('bookings');
@@ -91,7 +103,19 @@ const CheckInNotice = ({booking}: FeaturedBookingProps) => {
 const styles = StyleSheet.create({
   card: {gap: spacing.sm},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  summary: {flex: 1, gap: spacing.xs},
+  summary: {flex: 1, gap: 2},
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.gutter,
+    rowGap: spacing.sm,
+  },
+  detail: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
   nameRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

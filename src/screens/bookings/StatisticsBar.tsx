@@ -23,6 +23,8 @@ interface StatisticProps {
   values: string[];
 }
 
+const DIVIDER_MARGIN = 14;
+
 export const StatisticsBar = ({
   summary,
   defaultCurrency,
@@ -44,21 +46,21 @@ export const StatisticsBar = ({
       tabIndex={-1}
       onPress={onPress}
       style={styles.bar}>
-      <View style={styles.statistics}>
-        <Statistic
-          label={t('today.served')}
-          values={[String(summary.servedCount)]}
-        />
-        <View style={styles.divider} />
-        <Statistic
-          label={t('today.hours')}
-          values={[formatDecimalHours(summary.servedMinutes, locale)]}
-        />
-        <View style={styles.divider} />
-        <Statistic
-          label={t('today.revenue')}
-          values={revenue.map(total => formatShortMoney(total, locale))}
-        />
+      <View style={styles.clip}>
+        <View style={styles.statistics}>
+          <Statistic
+            label={t('today.served')}
+            values={[String(summary.servedCount)]}
+          />
+          <Statistic
+            label={t('today.hours')}
+            values={[formatDecimalHours(summary.servedMinutes, locale)]}
+          />
+          <Statistic
+            label={t('today.revenue')}
+            values={revenue.map(total => formatShortMoney(total, locale))}
+          />
+        </View>
       </View>
       <IconButton
         icon="chevron-right"
@@ -70,21 +72,29 @@ export const StatisticsBar = ({
   );
 };
 
-const Statistic = ({label, values}: StatisticProps) => (
-  <View accessible role="group" aria-label={`${label}: ${values.join(', ')}`}>
-    {values.map((value, index) => (
-      <AppText
-        key={index}
-        variant={values.length > 1 ? 'heading' : 'display'}
-        color="onBrand">
-        {value}
+const Statistic = ({label, values}: StatisticProps) => {
+  const styles = useStyles(createStyles);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${values.join(', ')}`}
+      style={styles.statistic}>
+      <View style={styles.divider} />
+      {values.map((value, index) => (
+        <AppText
+          key={index}
+          variant={values.length > 1 ? 'heading' : 'display'}
+          color="onBrand">
+          {value}
+        </AppText>
+      ))}
+      <AppText variant="caption" color="onBrand">
+        {label}
       </AppText>
-    ))}
-    <AppText variant="caption" color="onBrand">
-      {label}
-    </AppText>
-  </View>
-);
+    </View>
+  );
+};
 
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
@@ -102,19 +112,21 @@ const createStyles = ({colors}: Theme) =>
       backgroundColor: colors.brandStrong,
       boxShadow: cardShadow,
     },
+    // Hides the divider before the first statistic of each line.
+    clip: {flexGrow: 1, flexShrink: 1, overflow: 'hidden'},
     statistics: {
-      flexGrow: 1,
-      flexShrink: 1,
       flexDirection: 'row',
       flexWrap: 'wrap',
-      alignItems: 'flex-end',
-      justifyContent: 'space-between',
-      gap: spacing.sm,
+      rowGap: spacing.sm,
+      columnGap: 2 * DIVIDER_MARGIN,
     },
+    statistic: {maxWidth: '100%', flexGrow: 1, justifyContent: 'flex-end'},
     divider: {
+      position: 'absolute',
+      top: spacing.sm,
+      bottom: spacing.sm,
+      left: -DIVIDER_MARGIN,
       width: 1,
-      alignSelf: 'stretch',
-      marginVertical: spacing.sm,
       opacity: 0.3,
       backgroundColor: colors.onBrand,
     },

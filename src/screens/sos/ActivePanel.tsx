@@ -6,10 +6,9 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {SheetHeader} from '../../components/SheetHeader';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectIsLocked} from '../../store/lock/lockSlice';
-import {getAlertStage, type LocalAlert} from '../../store/sos/sosAlerts';
+import type {LocalAlert} from '../../store/sos/sosAlerts';
 import {sosUnlockRequested} from '../../store/sos/sosSheetSlice';
 import {sosClosureRequested} from '../../store/sos/sosSlice';
 import {spacing} from '../../theme';
@@ -28,8 +27,6 @@ export const ActivePanel = ({alert, onClose}: ActivePanelProps) => {
   const dispatch = useAppDispatch();
   const isLocked = useAppSelector(selectIsLocked);
   const {record, spa} = alert;
-
-  useAnnouncement(t(`stage.${getAlertStage(alert)}`, {spaName: spa.name}));
 
   const closeAlert = (status: ClosedSosStatus): void => {
     dispatch(isLocked ? sosUnlockRequested() : sosClosureRequested(status));

@@ -32,7 +32,6 @@ export const SosBanner = () => {
   if (alert) {
     return (
       <Touchable
-        aria-live="polite"
         onPress={() => dispatch(sosSheetOpened())}
         style={[styles.banner, styles.active]}>
         <Icon name="alarm-light-outline" color="onEmergency" size={20} />

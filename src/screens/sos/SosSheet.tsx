@@ -6,7 +6,9 @@ import {Keyboard} from 'react-native';
 import {api} from '../../api';
 import {Sheet} from '../../components/Sheet';
 import {SheetContent} from '../../components/SheetContent';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {getAlertStage} from '../../store/sos/sosAlerts';
 import {
   selectIsSosSheetOpen,
   sosSheetClosed,
@@ -29,6 +31,13 @@ export const SosSheet = () => {
   api.endpoints.getSosAlert.useQuerySubscription(
     alert?.record && !isRefused ? alert.id : skipToken,
     {pollingInterval: POLLING_INTERVAL_MS},
+  );
+
+  // Each stage is announced whether or not the sheet is open.
+  useAnnouncement(
+    alert && !isRefused
+      ? t(`stage.${getAlertStage(alert)}`, {spaName: alert.spa.name})
+      : undefined,
   );
 
   // The content does not change during the closing animation.
