@@ -29,6 +29,7 @@ export const CheckboxRow = ({label, isChecked, onChange}: CheckboxRowProps) => (
 const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.gap,

@@ -7,17 +7,24 @@ import {Icon} from './Icon';
 
 interface InlineErrorProps {
   message: string | undefined;
+  /** Centers the message, without its icon, for use under a larger one. */
+  isCentered?: boolean;
 }
 
-export const InlineError = ({message}: InlineErrorProps) => {
+export const InlineError = ({
+  message,
+  isCentered = false,
+}: InlineErrorProps) => {
   useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
     <View accessible role="alert" style={styles.row}>
-      <Icon name="alert-circle-outline" color="error" size={18} />
-      <AppText variant="label" color="error">
+      {!isCentered && (
+        <Icon name="alert-circle-outline" color="error" size={18} />
+      )}
+      <AppText variant="label" color="error" isCentered={isCentered}>
         {message}
       </AppText>
     </View>

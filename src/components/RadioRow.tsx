@@ -29,6 +29,7 @@ export const RadioRow = ({label, isSelected, onSelect}: RadioRowProps) => (
 const styles = StyleSheet.create({
   row: {
     minHeight: sizes.control,
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

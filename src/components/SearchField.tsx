@@ -4,6 +4,7 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {useAppTheme, useStyles} from '../context/AppThemeProvider';
 import {
   cardShadow,
+  MAX_BAR_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -37,6 +38,7 @@ export const SearchField = ({label, value, onChangeText}: SearchFieldProps) => {
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -68,19 +68,36 @@ export const SkeletonBlock = ({
   );
 };
 
-/** The placeholder of a card with a leading tile and two lines of text. */
-export const SkeletonRow = () => (
-  <Card style={styles.row}>
+/** The placeholder of a leading tile and two lines of text. */
+export const SkeletonDetail = () => (
+  <View style={styles.row}>
     <SkeletonBlock width={44} height={44} />
     <View style={styles.lines}>
       <SkeletonBlock width="70%" height={16} />
       <SkeletonBlock width="45%" />
     </View>
+  </View>
+);
+
+export const SkeletonRow = () => (
+  <Card>
+    <SkeletonDetail />
+  </Card>
+);
+
+/** The placeholder of a card with a `StatusMessage`. */
+export const SkeletonStatus = () => (
+  <Card style={styles.status}>
+    <SkeletonBlock width={88} height={88} radius={radii.pill} />
+    <SkeletonBlock width="70%" height={24} />
+    <SkeletonBlock />
+    <SkeletonBlock width="60%" />
   </Card>
 );
 
 const styles = StyleSheet.create({
   group: {gap: spacing.gap},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.gap},
+  status: {alignItems: 'center', gap: spacing.gutter, padding: spacing.lg},
   lines: {flex: 1, gap: spacing.sm},
 });

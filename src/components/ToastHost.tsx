@@ -8,10 +8,10 @@ import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useBottomInset} from '../hooks/useBottomInset';
 import {
   cardShadow,
+  type ColorPair,
   radii,
   sizes,
   spacing,
-  tones,
   TRANSITION_DURATION_MS,
 } from '../theme';
 import {AppText} from './AppText';
@@ -22,6 +22,12 @@ interface ToastMessageProps {
   type: ToastType;
   message: string | undefined;
 }
+
+// Solid fills stand out from the cards under them.
+const TOAST_COLORS: Record<ToastType, ColorPair> = {
+  success: {foreground: 'surface', background: 'text'},
+  error: {foreground: 'onPrimary', background: 'error'},
+};
 
 const TOAST_CONFIG: ToastConfig = {
   success: ({text1, isVisible}) =>
@@ -54,17 +60,14 @@ export const ToastHost = () => {
 
 const ToastMessage = ({type, message}: ToastMessageProps) => {
   const {colors} = useAppTheme();
-  const {foreground, background} = tones[type];
+  const {foreground, background} = TOAST_COLORS[type];
   useAnnouncement(message);
 
   return (
     <View
       accessible
       role="alert"
-      style={[
-        styles.toast,
-        {backgroundColor: colors[background], borderColor: colors[foreground]},
-      ]}>
+      style={[styles.toast, {backgroundColor: colors[background]}]}>
       <Icon
         name={type === 'success' ? 'check-circle' : 'alert-circle'}
         color={foreground}
@@ -85,7 +88,6 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     marginHorizontal: spacing.gutter,
     padding: spacing.gap,
-    borderWidth: 1,
     borderRadius: radii.card,
     boxShadow: cardShadow,
   },

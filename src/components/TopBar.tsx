@@ -4,7 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAppTheme} from '../context/AppThemeProvider';
-import {sizes, spacing} from '../theme';
+import {NARROW_SCREEN_WIDTH, sizes, spacing} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Logo} from './Logo';
@@ -14,8 +14,6 @@ interface TopBarProps extends PropsWithChildren {
   title?: string;
   onBack?: () => void;
 }
-
-const NARROW_SCREEN_WIDTH = 360;
 
 /** The brand-colored bar of a screen. Its children are the actions on the right. */
 export const TopBar = ({title, onBack, children}: TopBarProps) => {

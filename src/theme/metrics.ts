@@ -22,6 +22,9 @@ export const sizes = {
   touchTarget: 48,
 };
 
+/** Narrower screens get smaller titles and less decoration. */
+export const NARROW_SCREEN_WIDTH = 360;
+
 export const cardShadow = '0 2px 4px rgba(0, 0, 0, 0.1)';
 
 export const TRANSITION_DURATION_MS = 220;

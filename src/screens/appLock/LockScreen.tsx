@@ -24,14 +24,12 @@ import {BiometricUnlockKey} from './BiometricUnlockKey';
 import {CurrentPinEntry} from './CurrentPinEntry';
 import {ForgotPinButton} from './ForgotPinButton';
 import {LockLoadError} from './LockLoadError';
-import {PinLayout} from './PinLayout';
-import {usePinMetrics} from './usePinMetrics';
+import {PIN_ICON_SIZE, PinLayout} from './PinLayout';
 
 export const LockScreen = () => {
   const {t} = useTranslation('appLock');
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const {iconSize} = usePinMetrics();
   const hasLoadFailed = useAppSelector(selectLockStatus) === 'loadFailed';
   const isBiometricsEnabled = useAppSelector(selectIsBiometricsEnabled);
   const isSosSheetOpen = useAppSelector(selectIsSosSheetOpen);
@@ -52,7 +50,7 @@ export const LockScreen = () => {
         <SosButton />
       </View>
       <SosBanner />
-      <PinLayout icon={<Logo size={iconSize} />}>
+      <PinLayout icon={<Logo size={PIN_ICON_SIZE} />}>
         {hasLoadFailed ? (
           <LockLoadError />
         ) : (

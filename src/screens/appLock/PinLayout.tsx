@@ -9,10 +9,12 @@ interface PinLayoutProps extends PropsWithChildren {
   icon: ReactNode;
 }
 
+export const PIN_ICON_SIZE = 56;
+
 /** A centered column that scrolls when large text makes it taller than the screen. */
 export const PinLayout = ({icon, children}: PinLayoutProps) => {
   const insets = useSafeAreaInsets();
-  const {rowGap} = usePinMetrics();
+  const {hasIcon, rowGap} = usePinMetrics();
   return (
     <ScrollView
       bounces={false}
@@ -20,7 +22,7 @@ export const PinLayout = ({icon, children}: PinLayoutProps) => {
         styles.content,
         {rowGap, paddingBottom: insets.bottom + rowGap},
       ]}>
-      <View style={styles.icon}>{icon}</View>
+      {hasIcon && <View style={styles.icon}>{icon}</View>}
       {children}
     </ScrollView>
   );

@@ -9,8 +9,7 @@ import {useAppDispatch} from '../../store/hooks';
 import {removePin, savePin} from '../../store/lock/lockThunks';
 import {CurrentPinEntry} from './CurrentPinEntry';
 import {NewPinEntry} from './NewPinEntry';
-import {PinLayout} from './PinLayout';
-import {usePinMetrics} from './usePinMetrics';
+import {PIN_ICON_SIZE, PinLayout} from './PinLayout';
 
 type PinSetupScreenProps = StaticScreenProps<{
   action: 'set' | 'change' | 'remove';
@@ -21,7 +20,6 @@ export const PinSetupScreen = ({route}: PinSetupScreenProps) => {
   const {t} = useTranslation('appLock');
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const {iconSize} = usePinMetrics();
   const [needsCurrentPin, setNeedsCurrentPin] = useState(action !== 'set');
 
   const finishSetup = (): void => {
@@ -46,7 +44,9 @@ export const PinSetupScreen = ({route}: PinSetupScreenProps) => {
   return (
     <Screen color="brand">
       <PinLayout
-        icon={<Icon name="lock-outline" color="onBrand" size={iconSize} />}>
+        icon={
+          <Icon name="lock-outline" color="onBrand" size={PIN_ICON_SIZE} />
+        }>
         {needsCurrentPin ? (
           <CurrentPinEntry
             title={t('setup.currentTitle')}

@@ -48,14 +48,20 @@ export const CountryList = ({
     item: Country;
   }) => (
     <Touchable onPress={() => onSelect(code)} style={styles.row}>
-      <AppText aria-hidden variant="title" style={styles.fixed}>
+      <AppText
+        aria-hidden
+        allowFontScaling={false}
+        variant="title"
+        style={styles.flag}>
         {getFlagEmoji(code)}
       </AppText>
-      <AppText style={styles.name}>{name}</AppText>
-      {code === selectedCode && <Icon name="check" color="primary" />}
-      <AppText variant="bodyStrong" color="textSecondary" style={styles.fixed}>
-        +{callingCode}
-      </AppText>
+      <View style={styles.text}>
+        <AppText style={styles.name}>{name}</AppText>
+        {code === selectedCode && <Icon name="check" color="primary" />}
+        <AppText variant="bodyStrong" color="textSecondary">
+          +{callingCode}
+        </AppText>
+      </View>
     </Touchable>
   );
 
@@ -76,11 +82,13 @@ export const CountryList = ({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{paddingBottom: bottomInset}}
         ListEmptyComponent={
-          <StatusMessage
-            icon="earth"
-            title={t('country.emptyTitle')}
-            message={t('country.emptyMessage')}
-          />
+          <View style={styles.empty}>
+            <StatusMessage
+              icon="earth"
+              title={t('country.emptyTitle')}
+              message={t('country.emptyMessage')}
+            />
+          </View>
         }
       />
     </>
@@ -95,7 +103,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.gap,
     paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
   },
-  name: {flex: 1},
-  fixed: {flexShrink: 0},
+  flag: {flexShrink: 0},
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.gap,
+  },
+  name: {flexGrow: 1},
+  empty: {padding: spacing.gutter},
 });

@@ -9,7 +9,7 @@ import {spacing} from '../../theme';
 const PAGES: LegalPage[] = ['privacy', 'terms', 'support'];
 
 export const LegalFooter = () => {
-  const {t} = useTranslation(['auth', 'common']);
+  const {t} = useTranslation('auth');
   const openLegalPage = useOpenLegalPage();
 
   return (
@@ -24,7 +24,7 @@ export const LegalFooter = () => {
             role="link"
             variant="text"
             isCompact
-            label={t(`common:legalPages.${page}`)}
+            label={t(`legalLinks.${page}`)}
             onPress={() => openLegalPage(page)}
             style={styles.link}
           />

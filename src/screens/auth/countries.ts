@@ -6,6 +6,7 @@ import {
 
 import {getCountryNames} from '../../i18n/countryNames';
 import {extractDigits} from '../../utils/digits';
+import {createCollator} from '../../utils/intl';
 import {normalizeSearchText} from '../../utils/text';
 
 export interface Country {
@@ -22,7 +23,7 @@ export const getCountry = (code: CountryCode): Country => {
 };
 
 export const listCountries = (languageTag: string): Country[] => {
-  const collator = new Intl.Collator(languageTag);
+  const collator = createCollator(languageTag);
   return getCountries()
     .map(getCountry)
     .sort((first, second) => collator.compare(first.name, second.name));

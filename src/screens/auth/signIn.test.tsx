@@ -26,7 +26,7 @@ const sendCode = async (phoneText = '4155550132') => {
 describe('the phone screen', () => {
   test('sends the number with the selected country code', async () => {
     await pressButton(/^Country:/);
-    await enterText('Country or dialling code', 'united k');
+    await enterText('Country or code', 'united k');
     await pressButton(/United Kingdom/);
 
     await sendCode('07400 123456');

@@ -7,12 +7,12 @@ import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
 import {LoadError} from '../../components/LoadError';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
-import {Skeleton, SkeletonBlock, SkeletonRow} from '../../components/Skeleton';
 import {StatusMessage} from '../../components/StatusMessage';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {useAppSelector} from '../../store/hooks';
 import {selectApprovedSpas, selectBookings} from '../../store/selectors';
 import {BookingDetails} from './BookingDetails';
+import {BookingDetailsSkeleton} from './BookingDetailsSkeleton';
 
 type BookingDetailScreenProps = StaticScreenProps<{bookingId: string}>;
 
@@ -63,13 +63,7 @@ export const BookingDetailScreen = ({route}: BookingDetailScreenProps) => {
     return query.error ? (
       <LoadError query={query} />
     ) : (
-      <Skeleton>
-        <SkeletonBlock width="60%" height={32} />
-        <SkeletonBlock width="40%" height={20} />
-        <SkeletonRow />
-        <SkeletonRow />
-        <SkeletonRow />
-      </Skeleton>
+      <BookingDetailsSkeleton />
     );
   };
 

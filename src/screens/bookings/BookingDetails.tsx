@@ -15,7 +15,7 @@ import type {SpaBooking} from '../../store/selectors';
 import {spacing} from '../../theme';
 import {formatBookingTime} from '../../utils/bookings';
 import {formatMoney} from '../../utils/money';
-import {joinDetails} from '../../utils/text';
+import {capitalizeFirstLetter, joinDetails} from '../../utils/text';
 import {formatDate} from '../../utils/timeFormat';
 import {BookingStatusChip} from './BookingStatusChip';
 import {describeCheckIn} from './checkInStatus';
@@ -47,7 +47,9 @@ export const BookingDetails = ({booking}: BookingDetailsProps) => {
       <RowGroup>
         <DetailRow
           icon="clock-outline"
-          label={formatDate(booking.serviceDate, 'long', locale)}
+          label={capitalizeFirstLetter(
+            formatDate(booking.serviceDate, 'long', locale),
+          )}
           value={joinDetails(
             formatBookingTime(booking, locale),
             t('common:duration.minutes', {minutes: booking.durationMin}),

@@ -8,6 +8,7 @@ import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {Skeleton, SkeletonBlock, SkeletonRow} from '../../components/Skeleton';
 import {radii, spacing} from '../../theme';
+import {StatisticsBarSkeleton} from './StatisticsBar';
 
 /** The Bookings tab before its first response: a skeleton, or the error with Retry. */
 export const BookingsPlaceholder = ({
@@ -32,6 +33,7 @@ const BookingsSkeleton = () => (
       </View>
       <SkeletonBlock width="75%" height={24} />
     </HeaderPanel>
+    <StatisticsBarSkeleton />
     <Card style={styles.featured}>
       <SkeletonBlock width="35%" />
       <SkeletonBlock width="55%" height={20} />

@@ -85,7 +85,9 @@ describe('the schedule', () => {
       bookings: [buildBooking({spa: OAK_AND_EMBER})],
     });
 
-    expect(screen.getByText('Oak & Ember')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', {name: /Confirmed.*Oak & Ember/}),
+    ).toBeOnTheScreen();
   });
 
   test('refreshes on a pull', async () => {

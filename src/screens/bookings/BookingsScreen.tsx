@@ -6,6 +6,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {useGetScheduleQuery, useListMembershipsQuery} from '../../api';
 import {Card} from '../../components/Card';
 import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
+import {LIST_WINDOW_SIZE} from '../../components/listWindow';
 import {Screen} from '../../components/Screen';
 import {StatusMessage} from '../../components/StatusMessage';
 import {useContentStyle} from '../../hooks/useContentStyle';
@@ -49,6 +50,7 @@ export const BookingsScreen = () => {
       <LastUpdatedBanner query={scheduleQuery} />
       <FlatList
         data={items}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({item}) => (
           <ScheduleRow
             item={item}

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {millisecondsInMinute} from 'date-fns/constants';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -9,7 +8,7 @@ import {Chip} from '../../components/Chip';
 import {Icon, type IconName} from '../../components/Icon';
 import {Notice} from '../../components/Notice';
 import {useLocale} from '../../context/LocaleProvider';
-import {useCurrentTime, useTimeSelector} from '../../hooks/useCurrentTime';
+import {useTimeSelector} from '../../hooks/useCurrentTime';
 import {useAppSelector} from '../../store/hooks';
 import {selectHasSeveralSpas, type SpaBooking} from '../../store/selectors';
 import {spacing} from '../../theme';
@@ -96,8 +95,14 @@ const CountdownText = ({booking}: FeaturedBookingProps) => {
 const CheckInNotice = ({booking}: FeaturedBookingProps) => {
   const {t} = useTranslation('bookings');
   const locale = useLocale();
-  const now = useCurrentTime(millisecondsInMinute);
-  return <Notice {...describeCheckIn(booking, now, locale, t)} />;
+  // The notice changes only when check-in opens or closes.
+  const changeTimes = [booking.checkInOpensAt, booking.checkInClosesAt].map(
+    Date.parse,
+  );
+  const changedAt = useTimeSelector(now =>
+    Math.max(0, ...changeTimes.filter(time => time <= now)),
+  );
+  return <Notice {...describeCheckIn(booking, changedAt, locale, t)} />;
 };
 
 const styles = StyleSheet.create({

@@ -8,6 +8,7 @@ import {Touchable} from '../../components/Touchable';
 import {useLocale} from '../../context/LocaleProvider';
 import {formatDuration} from '../../i18n/duration';
 import {sizes, spacing} from '../../theme';
+import {capitalizeFirstLetter} from '../../utils/text';
 import {formatDate} from '../../utils/timeFormat';
 import {BookingRow} from './BookingRow';
 import type {ScheduleItem} from './scheduleItems';
@@ -55,7 +56,11 @@ export const ScheduleRow = ({
     case 'tomorrowHeading':
       return <ListHeading title={t('schedule.tomorrow')} />;
     case 'dateHeading':
-      return <ListHeading title={formatDate(item.date, 'long', locale)} />;
+      return (
+        <ListHeading
+          title={capitalizeFirstLetter(formatDate(item.date, 'long', locale))}
+        />
+      );
     case 'booking':
       return <BookingRow booking={item.booking} />;
     case 'freeTime':

@@ -23,7 +23,7 @@ interface StatisticProps {
   values: string[];
 }
 
-const DIVIDER_MARGIN = 14;
+const DIVIDER_MARGIN = 11;
 
 export const StatisticsBar = ({
   summary,
@@ -67,9 +67,15 @@ export const StatisticsBar = ({
         label={t('today.openSummary')}
         color="onBrand"
         onPress={onPress}
+        style={styles.chevron}
       />
     </Touchable>
   );
+};
+
+export const StatisticsBarSkeleton = () => {
+  const styles = useStyles(createStyles);
+  return <View style={styles.bar} />;
 };
 
 const Statistic = ({label, values}: StatisticProps) => {
@@ -100,13 +106,14 @@ const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     bar: {
       minWidth: '92%',
+      minHeight: 77,
       flexDirection: 'row',
       alignItems: 'center',
       alignSelf: 'flex-start',
       marginLeft: -spacing.gutter,
       marginBottom: spacing.xs,
       paddingVertical: spacing.gap,
-      paddingLeft: 20,
+      paddingLeft: spacing.gutter,
       borderTopRightRadius: 44,
       borderBottomRightRadius: radii.control,
       backgroundColor: colors.brandStrong,
@@ -121,6 +128,7 @@ const createStyles = ({colors}: Theme) =>
       columnGap: 2 * DIVIDER_MARGIN,
     },
     statistic: {maxWidth: '100%', flexGrow: 1, justifyContent: 'flex-end'},
+    chevron: {marginLeft: -spacing.gutter},
     divider: {
       position: 'absolute',
       top: spacing.sm,

@@ -70,9 +70,10 @@ export const QrPanel = ({spaId}: QrPanelProps) => {
   if (error) {
     return (
       <View style={[styles.failure, {minHeight: frameSize}]}>
-        <IconTile icon="qrcode-remove" tone="warning" isLarge />
-        <InlineError message={getErrorMessage(error)} />
+        <IconTile icon="qrcode-remove" tone="error" isLarge />
+        <InlineError message={getErrorMessage(error)} isCentered />
         <Button
+          icon="refresh"
           label={t('common:retry')}
           isCompact
           isBusy={isFetching}

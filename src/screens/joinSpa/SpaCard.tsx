@@ -1,11 +1,11 @@
 import type {PropsWithChildren} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {MembershipStatus, Spa} from '../../api';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
-import {spacing} from '../../theme';
+import {NARROW_SCREEN_WIDTH, spacing} from '../../theme';
 import {MembershipChip} from './MembershipChip';
 
 interface SpaCardProps extends PropsWithChildren {
@@ -13,22 +13,29 @@ interface SpaCardProps extends PropsWithChildren {
   status?: MembershipStatus;
 }
 
+const MIN_TEXT_WIDTH = 120;
+
 /** A spa's name and city. The child is its action. */
-export const SpaCard = ({spa, status, children}: SpaCardProps) => (
-  <Card style={styles.card}>
-    <IconTile icon="spa-outline" />
-    <View accessible style={styles.text}>
-      <AppText variant="bodyStrong">{spa.name}</AppText>
-      <View style={styles.details}>
-        {status && <MembershipChip status={status} />}
-        <AppText variant="label" color="textSecondary">
-          {spa.city}
-        </AppText>
+export const SpaCard = ({spa, status, children}: SpaCardProps) => {
+  const {width, fontScale} = useWindowDimensions();
+  return (
+    <Card style={styles.card}>
+      {width >= NARROW_SCREEN_WIDTH && <IconTile icon="spa-outline" />}
+      <View
+        accessible
+        style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
+        <AppText variant="bodyStrong">{spa.name}</AppText>
+        <View style={styles.details}>
+          {status && <MembershipChip status={status} />}
+          <AppText variant="label" color="textSecondary">
+            {spa.city}
+          </AppText>
+        </View>
       </View>
-    </View>
-    {children}
-  </Card>
-);
+      {children}
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   card: {
@@ -39,7 +46,7 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     paddingVertical: 14,
   },
-  text: {flexGrow: 1, flexBasis: 96, gap: 2},
+  text: {flexGrow: 1, flexShrink: 1, gap: 2},
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -28,19 +28,25 @@ export const ProgressStep = ({
   return (
     <View accessible style={styles.row}>
       <Icon {...STATUS_ICONS[status]} size={22} />
-      <AppText variant="labelStrong" style={styles.label}>
-        {label}
-      </AppText>
-      {completedAt ? (
-        <AppText variant="label" color="textSecondary">
-          {formatTime(Date.parse(completedAt), locale.timeZone, locale)}
-        </AppText>
-      ) : null}
+      <View style={styles.text}>
+        <AppText variant="labelStrong">{label}</AppText>
+        {completedAt ? (
+          <AppText variant="label" color="textSecondary">
+            {formatTime(Date.parse(completedAt), locale.timeZone, locale)}
+          </AppText>
+        ) : null}
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.gap},
-  label: {flex: 1},
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

@@ -70,7 +70,7 @@ const createStyles = ({colors}: Theme) =>
       flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: spacing.sm,
+      paddingHorizontal: spacing.gutter,
       paddingBottom: spacing.sm,
       borderRadius: radii.pill,
       backgroundColor: colors.emergency,
