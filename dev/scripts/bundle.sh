@@ -1,5 +1,6 @@
 #!/bin/sh
-# Builds the release bundle of one platform (ios or android) and compiles it to Hermes bytecode.
+# Builds the release bundle of one platform (ios or android) and compiles it to Hermes bytecode,
+# with the options that Xcode and Gradle use.
 set -eu
 
 platform=$1
@@ -7,7 +8,7 @@ output_directory=build/$platform
 bundle_path=$output_directory/index.bundle
 
 mkdir -p "$output_directory"
-react-native bundle --platform "$platform" --dev false --entry-file index.js \
+react-native bundle --platform "$platform" --dev false --minify false --entry-file index.js \
   --bundle-output "$bundle_path" --assets-dest "$output_directory" \
   --sourcemap-output "$bundle_path.map"
 
@@ -21,6 +22,11 @@ case $(uname) in
   Darwin) hermesc_directory=osx-bin ;;
   *) hermesc_directory=linux64-bin ;;
 esac
-"node_modules/hermes-compiler/hermesc/$hermesc_directory/hermesc" -O -w -emit-binary \
-  -output-source-map -out "$output_directory/index.hbc" "$bundle_path"
+case $platform in
+  # The value of `hermesFlags` in android/app/build.gradle.
+  android) hermes_flags='-O -output-source-map -fstrip-function-names' ;;
+  *) hermes_flags='-O' ;;
+esac
+"node_modules/hermes-compiler/hermesc/$hermesc_directory/hermesc" -w -emit-binary $hermes_flags \
+  -out "$output_directory/index.hbc" "$bundle_path"
 wc -c "$output_directory/index.hbc"
