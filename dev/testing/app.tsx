@@ -1,16 +1,13 @@
 import {act, render, screen, userEvent} from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import {AppState, type AppStateStatus} from 'react-native';
 
 import {App} from '../../App';
-import {createAppStore} from '../../src/store/createAppStore';
-import {
-  clearKeystoreAfterReinstall,
-  startSession,
-} from '../../src/store/session/sessionThunks';
+import {MAX_REFETCH_DELAY_MS} from '../../src/store/liveUpdates/foregroundListeners';
 import {THERAPIST_ID} from '../api/builders';
 import {InMemoryApi} from '../api/InMemoryApi';
 import {type ApiRecords, createRecords} from '../api/records';
 import {createFakeServices} from '../services/createFakeServices';
+import {storeSession} from '../services/storeSession';
 
 export const ACCESS_TOKEN = 'stored-access-token';
 
@@ -46,19 +43,11 @@ export const createSignedInDevice = async (
   records: Partial<ApiRecords> = {},
 ) => {
   const device = createDevice(records);
-  const {store, persistor} = createAppStore(device.services);
-  await jest.advanceTimersByTimeAsync(0);
-  await store.dispatch(clearKeystoreAfterReinstall());
-  const hasProfile = device.api.records.therapist !== null;
-  await store.dispatch(
-    startSession({
-      accessToken: ACCESS_TOKEN,
-      therapistId: THERAPIST_ID,
-      hasProfile,
-    }),
-  );
-  await persistor.flush();
-  persistor.pause();
+  await storeSession(device.services, {
+    accessToken: ACCESS_TOKEN,
+    therapistId: THERAPIST_ID,
+    hasProfile: device.api.records.therapist !== null,
+  });
   return device;
 };
 
@@ -79,8 +68,13 @@ export const shiftClock = async (durationMs: number) => {
   await settleApp();
 };
 
+/** The app keeps one store per services object, so a copy stands for a new process. */
+export const createAppElement = ({services}: Device) => (
+  <App services={{...services}} />
+);
+
 export const launchApp = async (device: Device) => {
-  await render(<App services={device.services} />);
+  await render(createAppElement(device));
   await settleApp();
   return device;
 };
@@ -88,21 +82,35 @@ export const launchApp = async (device: Device) => {
 export const launchSignedInApp = async (records: Partial<ApiRecords> = {}) =>
   launchApp(await createSignedInDevice(records));
 
-/** Force-quits the app, which also ends its timers, and starts it again. */
-export const relaunchApp = async (device: Device) => {
+export const emitAppState = (status: AppStateStatus) => {
+  AppState.currentState = status;
+  return act(() =>
+    [...appStateListeners].forEach(listener => listener(status)),
+  );
+};
+
+/** Force-quits the app from the app switcher, which also ends its timers. */
+export const quitApp = async () => {
+  await emitAppState('inactive');
   await screen.unmount();
+  AppState.currentState = 'active';
   // Clearing the timers also resets the clock.
   const now = Date.now();
   jest.clearAllTimers();
   jest.setSystemTime(now);
+};
+
+export const relaunchApp = async (device: Device) => {
+  await quitApp();
   await launchApp(device);
 };
 
-export const setAppState = async (
-  status: 'active' | 'background' | 'inactive',
-) => {
-  AppState.currentState = status;
-  await act(() => [...appStateListeners].forEach(listener => listener(status)));
+export const setAppState = async (status: AppStateStatus) => {
+  await emitAppState(status);
+  // The fake push gateway never subscribes by itself, so the refetch follows the timeout.
+  if (status === 'active') {
+    await advanceTime(MAX_REFETCH_DELAY_MS);
+  }
   await settleApp();
 };
 
@@ -126,13 +134,13 @@ export const enterText = async (label: string, text: string) => {
   await settleApp();
 };
 
-/** Pulls down the list of the most recently mounted screen. */
+/** The list of the most recently mounted screen. */
+export const getCurrentList = () =>
+  screen.container.queryAll(({props}) => props.refreshControl).at(-1);
+
 export const pullToRefresh = async () => {
-  const list = screen.container
-    .queryAll(({props}) => props.refreshControl)
-    .at(-1);
   await act(() => {
-    list.props.refreshControl.props.onRefresh();
+    getCurrentList().props.refreshControl.props.onRefresh();
   });
   await settleApp();
 };

@@ -2,7 +2,8 @@ import {createAction} from '@reduxjs/toolkit';
 import type {BaseQueryFn} from '@reduxjs/toolkit/query/react';
 import {type AxiosInstance, type AxiosRequestConfig, isAxiosError} from 'axios';
 
-import type {AppServices} from '../services/AppServices';
+import type {KeyValueStorage} from '../services/KeyValueStorage';
+import type {PhotoPicker} from '../services/PhotoPicker';
 import {
   isRequestError,
   NO_CONNECTION,
@@ -10,12 +11,10 @@ import {
 } from '../utils/requestErrors';
 import {readAuthorizationHeader} from './httpClient';
 
-/** The extra argument of every thunk and listener. */
-export interface Dependencies {
-  services: AppServices;
+/** What the endpoints read from the store's extra argument. */
+export interface ApiDependencies {
+  services: {keystore: KeyValueStorage; photoPicker: PhotoPicker};
   httpClient: AxiosInstance;
-  /** Resolves when the persisted slices have been written to storage. */
-  flushStorage: () => Promise<void>;
 }
 
 export interface ApiRequest extends Omit<AxiosRequestConfig, 'data'> {
@@ -36,7 +35,7 @@ export const baseQuery: BaseQueryFn<
   object,
   ResponseMeta
 > = async ({body, ...request}, {dispatch, extra, signal}) => {
-  const {httpClient, services} = extra as Dependencies;
+  const {httpClient, services} = extra as ApiDependencies;
   try {
     const response = await httpClient.request({...request, data: body, signal});
     return {

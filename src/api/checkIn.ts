@@ -4,13 +4,13 @@ import {
   type IssueCheckInTokenApiArg,
 } from './generated';
 
-export interface CheckInQr {
+interface CheckInQr {
   qrPayload: string;
   /** The expiry time on the device's clock, which can differ from the server's. */
   deadline: number;
 }
 
-export const checkInApi = generatedApi
+const checkInApi = generatedApi
   .enhanceEndpoints({
     endpoints: {checkInByCode: {invalidatesTags: ['bookings']}},
   })

@@ -1,7 +1,12 @@
-import axios, {type AxiosInstance} from 'axios';
+import axios, {type AxiosAdapter, type AxiosInstance} from 'axios';
 
-import type {AppServices} from '../services/AppServices';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
+
+interface HttpClientOptions {
+  apiUrl: string;
+  httpAdapter: AxiosAdapter;
+  keystore: KeyValueStorage;
+}
 
 export const ACCESS_TOKEN_KEY = 'accessToken';
 
@@ -18,7 +23,7 @@ export const createHttpClient = ({
   apiUrl,
   httpAdapter,
   keystore,
-}: AppServices): AxiosInstance => {
+}: HttpClientOptions): AxiosInstance => {
   const httpClient = axios.create({
     baseURL: apiUrl,
     adapter: httpAdapter,

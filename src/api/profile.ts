@@ -1,6 +1,6 @@
 import {toFormData} from 'axios';
 
-import type {Dependencies} from './baseQuery';
+import type {ApiDependencies} from './baseQuery';
 import {cacheResponseAs} from './caching';
 import {generatedApi, type Therapist} from './generated';
 
@@ -14,7 +14,7 @@ const UPLOAD_TIMEOUT_MS = 60_000;
 
 const cacheProfile = cacheResponseAs('getProfile');
 
-export const profileApi = generatedApi
+const profileApi = generatedApi
   .enhanceEndpoints({
     endpoints: {
       updateProfile: {onQueryStarted: cacheProfile},
@@ -31,7 +31,7 @@ export const profileApi = generatedApi
           _options,
           sendRequest,
         ) => {
-          const {photoPicker} = (extra as Dependencies).services;
+          const {photoPicker} = (extra as ApiDependencies).services;
           const photo = await photoPicker.createFormPart(photoUri);
           // The platform sets Content-Type, because the header contains its multipart boundary.
           const result = await sendRequest({

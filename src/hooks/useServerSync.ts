@@ -1,9 +1,9 @@
-import {setupListeners} from '@reduxjs/toolkit/query/react';
 import {useEffect} from 'react';
 
 import {activityApi, api, reviewsApi, scheduleApi} from '../api';
 import {useServices} from '../context/ServicesProvider';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {appForegrounded} from '../store/liveUpdates/foregroundListeners';
 import {selectIsApproved} from '../store/selectors';
 import {selectHasProfile} from '../store/session/sessionSlice';
 import {refreshTokenIfDue} from '../store/session/sessionThunks';
@@ -45,20 +45,14 @@ export const useServerSync = (): void => {
   }, [dispatch]);
 
   useEffect(
+    () => addForegroundListener(() => dispatch(appForegrounded())),
+    [dispatch],
+  );
+
+  // A lost network also triggers a refetch: only a failed request proves that the app is offline.
+  useEffect(
     () =>
-      setupListeners(dispatch, (_dispatch, {onFocus, onOnline}) => {
-        const removeForegroundListener = addForegroundListener(() =>
-          dispatch(onFocus()),
-        );
-        // A lost network also triggers a refetch: only a failed request proves that the app is offline.
-        const removeConnectivityListener = connectivity.addListener(() =>
-          dispatch(onOnline()),
-        );
-        return () => {
-          removeForegroundListener();
-          removeConnectivityListener();
-        };
-      }),
+      connectivity.addListener(() => dispatch(api.internalActions.onOnline())),
     [connectivity, dispatch],
   );
 };

@@ -8,16 +8,22 @@ import {
 } from 'redux-persist';
 
 import {api} from '../api';
-import type {Dependencies} from '../api/baseQuery';
 import {createHttpClient} from '../api/httpClient';
 import type {AppServices} from '../services/AppServices';
+import {addForegroundListeners} from './liveUpdates/foregroundListeners';
 import {addLiveUpdateListeners} from './liveUpdates/liveUpdateListeners';
 import {addLockListeners} from './lock/lockListeners';
 import {createPersistConfig} from './persistence';
+import {addPersistenceListeners} from './persistenceListeners';
 import {addAppearanceListeners} from './preferences/appearanceListeners';
 import {addLanguageListeners} from './preferences/languageListeners';
 import {addReminderListeners} from './reminders/reminderListeners';
-import {type AppDispatch, rootReducer, type RootState} from './rootReducer';
+import {
+  type AppDispatch,
+  type Dependencies,
+  rootReducer,
+  type RootState,
+} from './rootReducer';
 import {addScheduleListeners} from './scheduleListeners';
 import {addSessionListeners} from './session/sessionListeners';
 import {addSosListeners} from './sos/sosListeners';
@@ -42,6 +48,8 @@ export const createAppStore = (services: AppServices) => {
   addLanguageListeners(listeners.startListening);
   addReminderListeners(listeners.startListening);
   addAppearanceListeners(listeners.startListening);
+  addForegroundListeners(listeners.startListening);
+  addPersistenceListeners(listeners.startListening);
 
   const store = configureStore({
     reducer: persistReducer(createPersistConfig(services.storage), rootReducer),

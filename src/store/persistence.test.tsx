@@ -10,12 +10,14 @@ import {
   advanceTime,
   createSignedInDevice,
   launchSignedInApp,
+  readStoredText,
   relaunchApp,
   setAppState,
   settleApp,
 } from '../../dev/testing/app';
 import {generatedApi} from '../api';
 import {createAppStore} from './createAppStore';
+import {appearanceSelected} from './preferences/preferencesSlice';
 
 test('the cached schedule shows before the server answers', async () => {
   const device = await launchSignedInApp({bookings: [buildBooking()]});
@@ -59,12 +61,30 @@ test("removal from a spa erases its cached bookings, even if the schedule's refe
 
   await setAppState('active');
 
-  expect([...services.storage.items.values()].join()).not.toContain('Maya');
+  expect(await readStoredText(services)).not.toContain('Maya');
+});
+
+test('the cache is written while the app stays open', async () => {
+  const {services} = await launchSignedInApp({bookings: [buildBooking()]});
+
+  await advanceTime(10_000);
+
+  expect([...services.storage.items.values()].join()).toContain('Maya');
+});
+
+test('a preference is written without a delay', async () => {
+  const {services} = await createSignedInDevice();
+  const {store} = createAppStore(services);
+  await settleApp();
+
+  store.dispatch(appearanceSelected('dark'));
+
+  expect([...services.storage.items.values()].join()).toContain('dark');
 });
 
 test('only the six most recently fetched work summaries are stored', async () => {
   const {services} = await createSignedInDevice();
-  const {store} = createAppStore(services);
+  const {store, persistor} = createAppStore(services);
   await settleApp();
   const periods = [8, 1, 7, 2, 6, 3, 5, 4].map(day => ({
     from: `2027-01-0${day}`,
@@ -74,6 +94,7 @@ test('only the six most recently fetched work summaries are stored', async () =>
     store.dispatch(generatedApi.endpoints.getWorkSummary.initiate(period));
     await settleApp();
   }
+  await persistor.flush();
 
   const {store: relaunchedStore} = createAppStore(services);
   await settleApp();

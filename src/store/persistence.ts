@@ -29,6 +29,12 @@ interface PersistedEndpoint {
 /** Raise it, and add a `migrate` step with a test, when the shape of a stored value changes. */
 const STORAGE_FORMAT_VERSION = 1;
 
+/** Each write serializes the whole query cache, so the responses of a refetch share one write. */
+const WRITE_THROTTLE_MS = 1000;
+
+/** The stored slices besides the query cache. `addPersistenceListeners` writes them at once. */
+export const UNTHROTTLED_SLICES = ['preferences', 'session', 'sos'] as const;
+
 /**
  * The queries that stay readable offline. Mutation results are never stored, nor is
  * `getCalendarFeed`, whose URL is a secret.
@@ -85,7 +91,8 @@ export const createPersistConfig = (
   key: 'root',
   version: STORAGE_FORMAT_VERSION,
   storage,
-  whitelist: ['api', 'preferences', 'session', 'sos'],
+  whitelist: ['api', ...UNTHROTTLED_SLICES],
+  throttle: WRITE_THROTTLE_MS,
   transforms: [
     createTransform(selectPersistedQueries, null, {whitelist: ['api']}),
   ],

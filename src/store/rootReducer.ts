@@ -7,7 +7,8 @@ import {
 } from '@reduxjs/toolkit';
 
 import {api} from '../api';
-import type {Dependencies} from '../api/baseQuery';
+import type {ApiDependencies} from '../api/baseQuery';
+import type {AppServices} from '../services/AppServices';
 import {lockSlice} from './lock/lockSlice';
 import {preferencesSlice} from './preferences/preferencesSlice';
 import {sessionSlice} from './session/sessionSlice';
@@ -22,6 +23,13 @@ export const rootReducer = combineSlices(
   sosSlice,
   sosSheetSlice,
 );
+
+/** The extra argument of every thunk and listener. */
+export interface Dependencies extends ApiDependencies {
+  services: AppServices;
+  /** Resolves when the persisted slices have been written to storage. */
+  flushStorage: () => Promise<void>;
+}
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Dependencies, UnknownAction>;

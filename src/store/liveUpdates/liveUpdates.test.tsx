@@ -10,6 +10,7 @@ import {
   ACCESS_TOKEN,
   advanceTime,
   createDevice,
+  emitAppState,
   launchApp,
   launchSignedInApp,
   setAppState,
@@ -107,6 +108,17 @@ test('a reconnection shows a booking that was assigned during the gap', async ()
   api.records.bookings.push(buildBooking());
 
   await emitMessages(services, {type: 'subscribed', id: THERAPIST_ID});
+
+  expect(screen.getByText('Maya R.')).toBeOnTheScreen();
+});
+
+test('a foreground refetches within a second when the socket cannot connect', async () => {
+  const {api} = await launchSignedInApp();
+  api.records.bookings.push(buildBooking());
+
+  await emitAppState('active');
+  await advanceTime(1000);
+  await settleApp();
 
   expect(screen.getByText('Maya R.')).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import {
   launchApp,
   pressButton,
   pressControl,
-  relaunchApp,
+  quitApp,
   setAppState,
   settleApp,
 } from '../../../dev/testing/app';
@@ -122,10 +122,11 @@ describe('Forgot PIN', () => {
       .spyOn(device.services.storage, 'setItem')
       .mockReturnValue(new Promise(() => {}));
     await confirmForgotPin();
+    await quitApp();
     pendingWrite.mockRestore();
     device.api.failureMode = 'offline';
 
-    await relaunchApp(device);
+    await launchApp(device);
 
     expect(queryLockScreen()).toBeOnTheScreen();
   });

@@ -2,10 +2,10 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import {REHYDRATE} from 'redux-persist';
 
-import {api} from '../../api';
 import type {AppServices} from '../../services/AppServices';
 import type {Reminder, ReminderScheduler} from '../../services/Notifications';
 import type {PermissionStatus} from '../../services/Permissions';
+import {appForegrounded} from '../liveUpdates/foregroundListeners';
 import {selectIsSosInUse} from '../liveUpdates/liveUpdateSelectors';
 import {getAppLocale} from '../preferences/locale';
 import {
@@ -33,7 +33,7 @@ const INPUT_SELECTORS = [
 ];
 
 const isLaunchOrForeground = (action: UnknownAction): boolean =>
-  action.type === REHYDRATE || api.internalActions.onFocus.match(action);
+  action.type === REHYDRATE || appForegrounded.match(action);
 
 const readDeviceSettings = async (
   services: AppServices,

@@ -3,6 +3,7 @@ import {isAnyOf} from '@reduxjs/toolkit';
 import {api} from '../../api';
 import type {AppServices} from '../../services/AppServices';
 import type {Coordinates} from '../../services/Geolocation';
+import {appForegrounded} from '../liveUpdates/foregroundListeners';
 import {selectIsLocked} from '../lock/lockSlice';
 import type {RootState, StartListening} from '../rootReducer';
 import {getPendingRequestType} from './sosAlerts';
@@ -24,7 +25,7 @@ const RETRY_INTERVAL_MS = 10_000;
 const STORAGE_TIMEOUT_MS = 1000;
 
 const isForegroundOrReconnection = isAnyOf(
-  api.internalActions.onFocus,
+  appForegrounded,
   api.internalActions.onOnline,
 );
 
