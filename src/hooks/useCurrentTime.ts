@@ -1,14 +1,35 @@
 import {millisecondsInSecond} from 'date-fns/constants';
 import {useSyncExternalStore} from 'react';
+import {AppState, type EventSubscription} from 'react-native';
 
-import {addForegroundListener} from '../utils/appState';
+// All components share one timer, so React renders their changes in one batch.
+const tickListeners = new Set<() => void>();
+let timer: ReturnType<typeof setInterval> | undefined;
+let appStateSubscription: EventSubscription | undefined;
+
+const emitTick = (): void => tickListeners.forEach(listener => listener());
+
+const restartTimer = (): void => {
+  clearInterval(timer);
+  if (AppState.currentState !== 'background') {
+    timer = setInterval(emitTick, millisecondsInSecond);
+    emitTick();
+  }
+};
 
 const subscribeToClock = (onTick: () => void): (() => void) => {
-  const timer = setInterval(onTick, millisecondsInSecond);
-  const removeForegroundListener = addForegroundListener(onTick);
+  if (tickListeners.size === 0) {
+    appStateSubscription = AppState.addEventListener('change', restartTimer);
+  }
+  tickListeners.add(onTick);
+  // Without a restart, the first value of a new countdown could stay for almost two seconds.
+  restartTimer();
   return () => {
-    clearInterval(timer);
-    removeForegroundListener();
+    tickListeners.delete(onTick);
+    if (tickListeners.size === 0) {
+      clearInterval(timer);
+      appStateSubscription?.remove();
+    }
   };
 };
 
