@@ -1,4 +1,5 @@
-import {type PropsWithChildren, useState} from 'react';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import type {PropsWithChildren} from 'react';
 import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 
@@ -6,10 +7,13 @@ import {useServices} from '../context/ServicesProvider';
 import {createAppStore} from './createAppStore';
 import {clearKeystoreAfterReinstall} from './session/sessionThunks';
 
+// Android remounts the app in the same runtime when it recreates the activity. A second store
+// would run beside the first one's listeners and storage writes.
+const getAppStore = weakMapMemoize(createAppStore);
+
 /** Renders its children once the stored state has been read. */
 export const StoreProvider = ({children}: PropsWithChildren) => {
-  const services = useServices();
-  const [{store, persistor}] = useState(() => createAppStore(services));
+  const {store, persistor} = getAppStore(useServices());
 
   return (
     <Provider store={store}>
