@@ -7,7 +7,7 @@ import {NOW, test} from '../support/test';
 
 const openActivity = async (app, t) => {
   await app.launchSignedIn();
-  await app.pressButton(t('navigation:activity'));
+  await app.pressButton(new RegExp(`^${t('navigation:activity')}`));
 };
 
 test('loading', async ({app, api, t}) => {

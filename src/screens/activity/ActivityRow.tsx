@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {ActivityEntry} from '../../api';
 import {AppText} from '../../components/AppText';
@@ -22,9 +22,13 @@ interface ActivityRowProps {
   now: number;
 }
 
+/** At a font scale of 1. With less room, the age moves below the title. */
+const MIN_TITLE_WIDTH = 110;
+
 export const ActivityRow = memo(({entry, isUnread, now}: ActivityRowProps) => {
   const {t} = useTranslation('activity');
   const locale = useLocale();
+  const {fontScale} = useWindowDimensions();
   const hasRoomForIcons = useHasRoomForIcons();
   const styles = useStyles(createStyles);
   const openRecord = useOpenRecord(entry);
@@ -36,7 +40,9 @@ export const ActivityRow = memo(({entry, isUnread, now}: ActivityRowProps) => {
       {hasRoomForIcons && <IconTile {...ENTRY_ICONS[entry.type]} />}
       <View style={styles.content}>
         <View style={styles.header}>
-          <AppText variant="bodyStrong" style={styles.title}>
+          <AppText
+            variant="bodyStrong"
+            style={[styles.title, {flexBasis: MIN_TITLE_WIDTH * fontScale}]}>
             {t(`titles.${entry.type}`)}
           </AppText>
           <View style={styles.age}>
@@ -80,7 +86,7 @@ const createStyles = ({colors}: Theme) =>
       alignItems: 'baseline',
       columnGap: spacing.sm,
     },
-    title: {flexGrow: 1, flexBasis: 120},
+    title: {flexGrow: 1},
     age: {flexDirection: 'row', alignItems: 'center', gap: 6},
     unreadDot: {
       width: 10,

@@ -10,7 +10,7 @@ import {WEEKDAYS} from './week';
 
 /** The week before its first response: a skeleton, or the error with Retry. */
 export const WeekPlaceholder = ({query}: ComponentProps<typeof LoadError>) => (
-  <ScrollContent>
+  <ScrollContent tabIndex={0}>
     {query.error ? <LoadError query={query} /> : <WeekSkeleton />}
   </ScrollContent>
 );

@@ -3,11 +3,11 @@ import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
 import {LoadError} from '../../components/LoadError';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
+import {Skeleton, SkeletonStatus} from '../../components/Skeleton';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {EnableFeedCard} from './EnableFeedCard';
 import {FeedExplanation} from './FeedExplanation';
 import {FeedLinkCard} from './FeedLinkCard';
-import {FeedSkeleton} from './FeedSkeleton';
 import {RevokeFeedButton} from './RevokeFeedButton';
 
 export const CalendarFeedScreen = () => {
@@ -19,13 +19,19 @@ export const CalendarFeedScreen = () => {
     if (feed) {
       return feed.url ? <FeedLinkCard url={feed.url} /> : <EnableFeedCard />;
     }
-    return query.error ? <LoadError query={query} /> : <FeedSkeleton />;
+    return query.error ? (
+      <LoadError query={query} />
+    ) : (
+      <Skeleton>
+        <SkeletonStatus />
+      </Skeleton>
+    );
   };
 
   return (
     <Screen>
       <LastUpdatedBanner query={query} />
-      <ScrollContent refreshControl={refreshControl}>
+      <ScrollContent tabIndex={0} refreshControl={refreshControl}>
         {renderFeed()}
         <FeedExplanation />
         {feed?.url ? <RevokeFeedButton /> : null}

@@ -7,12 +7,12 @@ import {Button} from '../../components/Button';
 import {LastUpdatedBanner} from '../../components/LastUpdatedBanner';
 import {LoadError} from '../../components/LoadError';
 import {Screen} from '../../components/Screen';
+import {Skeleton, SkeletonRow, SkeletonStatus} from '../../components/Skeleton';
 import {useContentStyle} from '../../hooks/useContentStyle';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {sizes, spacing} from '../../theme';
 import {BlockerList} from './BlockerList';
 import {DeletionForm} from './DeletionForm';
-import {DeletionSkeleton} from './DeletionSkeleton';
 import {DeletionSummary} from './DeletionSummary';
 
 // Keeps the error and the submit button below the focused field above the keyboard.
@@ -32,7 +32,11 @@ export const DeleteAccountScreen = () => {
     return blockersQuery.error ? (
       <LoadError query={blockersQuery} />
     ) : (
-      <DeletionSkeleton />
+      <Skeleton>
+        <SkeletonStatus />
+        <SkeletonRow />
+        <SkeletonRow />
+      </Skeleton>
     );
   };
 

@@ -14,7 +14,7 @@ export const ReviewsPlaceholder = ({
   query,
 }: ComponentProps<typeof LoadError>) => (
   <Screen>
-    <ScrollContent>
+    <ScrollContent tabIndex={0}>
       {query.error ? <LoadError query={query} /> : <ReviewsSkeleton />}
     </ScrollContent>
   </Screen>

@@ -1,9 +1,8 @@
-import {type DimensionValue, StyleSheet, View} from 'react-native';
+import {type DimensionValue, Pressable, StyleSheet, View} from 'react-native';
 
 import {AppText, type AppTextProps} from '../../components/AppText';
-import {Touchable} from '../../components/Touchable';
 import {useStyles} from '../../context/AppThemeProvider';
-import {sizes, type Theme} from '../../theme';
+import {radii, sizes, type Theme} from '../../theme';
 
 interface BarProps {
   width: DimensionValue;
@@ -33,25 +32,34 @@ export const Bar = ({
   const styles = useStyles(createStyles);
   const fillStyle = isCurrent ? styles.currentFill : styles.fill;
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[styles.column, {width}]}>
-      {height > 0 && (
+    <View style={{width}}>
+      {/* A press highlights the whole column, because an empty bar has nothing to dim. */}
+      <Pressable
+        role="button"
+        aria-label={accessibilityLabel}
+        disabled={isDisabled}
+        onPress={onPress}
+        style={({pressed}) => [
+          StyleSheet.absoluteFill,
+          pressed && styles.highlight,
+        ]}
+      />
+      <View aria-hidden style={styles.column}>
+        {height > 0 && (
+          <BarLabel
+            variant="captionStrong"
+            color={isCurrent ? 'text' : 'primary'}>
+            {valueLabel}
+          </BarLabel>
+        )}
+        <View style={[styles.bar, height > 0 && fillStyle, {height}]} />
         <BarLabel
-          variant="captionStrong"
-          color={isCurrent ? 'text' : 'primary'}>
-          {valueLabel}
+          variant={isCurrent ? 'captionStrong' : 'caption'}
+          color={isCurrent ? 'text' : 'textSecondary'}>
+          {axisLabel}
         </BarLabel>
-      )}
-      <View style={[styles.bar, height > 0 && fillStyle, {height}]} />
-      <BarLabel
-        variant={isCurrent ? 'captionStrong' : 'caption'}
-        color={isCurrent ? 'text' : 'textSecondary'}>
-        {axisLabel}
-      </BarLabel>
-    </Touchable>
+      </View>
+    </View>
   );
 };
 
@@ -70,7 +78,17 @@ export const BarLabel = (props: AppTextProps) => (
 
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
-    column: {minHeight: sizes.touchTarget, justifyContent: 'flex-end', gap: 2},
+    highlight: {
+      borderRadius: radii.control,
+      backgroundColor: colors.primaryContainer,
+    },
+    column: {
+      flexGrow: 1,
+      minHeight: sizes.touchTarget,
+      justifyContent: 'flex-end',
+      gap: 2,
+      pointerEvents: 'none',
+    },
     bar: {
       width: '70%',
       minHeight: 4,
