@@ -24,7 +24,7 @@ const updateTherapist = (
 
 // React Native's FormData has no `get`, and holds a file as an object with a `uri`.
 const getPhotoUrl = (form: FormData): string => {
-  const [photo] = form.getAll('photo') as [Blob | {uri: string}];
+  const [photo] = form.getAll('photo') as unknown as [Blob | {uri: string}];
   return 'uri' in photo ? photo.uri : URL.createObjectURL(photo);
 };
 
