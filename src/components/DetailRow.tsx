@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../theme';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
-import {IconTile} from './IconTile';
+import {RowIcon} from './RowIcon';
 
 interface DetailRowProps {
   icon: IconName;
@@ -13,7 +13,7 @@ interface DetailRowProps {
 
 export const DetailRow = ({icon, label, value}: DetailRowProps) => (
   <View accessible style={styles.row}>
-    <IconTile icon={icon} />
+    <RowIcon icon={icon} />
     <View style={styles.text}>
       <AppText variant="caption" color="textSecondary">
         {label}

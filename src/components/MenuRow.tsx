@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
-import {IconTile} from './IconTile';
+import {RowIcon} from './RowIcon';
 import {Touchable} from './Touchable';
 
 interface MenuRowProps {
@@ -24,7 +24,7 @@ export const MenuRow = ({
   onPress,
 }: MenuRowProps) => (
   <Touchable role={role} onPress={onPress} style={styles.row}>
-    <IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} />
+    <RowIcon icon={icon} tone={isDestructive ? 'error' : 'primary'} />
     <View style={styles.text}>
       <AppText variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
         {title}

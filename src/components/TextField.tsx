@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {TextInputProps} from 'react-native-paper';
 import {TextInput} from 'react-native-paper';
 
@@ -19,6 +19,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'error' | 'label'> {
   counter?: string;
 }
 
+const MIN_INPUT_WIDTH = 150;
+
 export const TextField = ({
   label,
   errorMessage,
@@ -29,6 +31,7 @@ export const TextField = ({
   ...inputProps
 }: TextFieldProps) => {
   const styles = useStyles(createStyles);
+  const {fontScale} = useWindowDimensions();
   return (
     <View style={styles.field}>
       <View style={[styles.row, styles.labelRow]}>
@@ -56,7 +59,11 @@ export const TextField = ({
             inputProps.multiline ? styles.multilineContent : styles.inputContent
           }
           {...inputProps}
-          style={[styles.input, style]}
+          style={[
+            styles.input,
+            {flexBasis: MIN_INPUT_WIDTH * fontScale},
+            style,
+          ]}
         />
         {trailing}
       </View>
@@ -72,7 +79,7 @@ const createStyles = ({colors}: Theme) =>
     labelRow: {alignItems: 'center', justifyContent: 'space-between'},
     input: {
       flexGrow: 1,
-      flexBasis: 150,
+      flexShrink: 1,
       backgroundColor: colors.inputBackground,
     },
     inputContent: {minHeight: sizes.control},

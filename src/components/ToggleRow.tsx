@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../theme';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
-import {IconTile} from './IconTile';
+import {RowIcon} from './RowIcon';
 import {Toggle} from './Toggle';
 
 interface ToggleRowProps {
@@ -25,7 +25,7 @@ export const ToggleRow = ({
     label={description ? `${title}. ${description}` : title}
     isOn={isOn}
     onChange={onChange}>
-    <IconTile icon={icon} />
+    <RowIcon icon={icon} />
     <View style={styles.text}>
       <AppText variant="bodyStrong">{title}</AppText>
       {description ? (

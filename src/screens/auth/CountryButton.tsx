@@ -36,7 +36,7 @@ export const CountryButton = ({countryCode, onChange}: CountryButtonProps) => {
   return (
     <>
       <Touchable
-        aria-label={t('country.button', {name, callingCode})}
+        aria-label={t('country.button', {name, countryCode, callingCode})}
         onPress={openSheet}
         style={styles.button}>
         <AppText variant="bodyStrong">

@@ -58,8 +58,7 @@ export const SignInCodeScreen = ({route}: SignInCodeScreenProps) => {
         code={code}
         errorMessage={errorMessage}
         onChangeCode={handleChangeCode}
-        autoComplete="sms-otp"
-        textContentType="oneTimeCode"
+        autoComplete="one-time-code"
       />
       <Button
         label={t('code.submit')}

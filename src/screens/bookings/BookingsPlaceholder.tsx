@@ -15,7 +15,7 @@ export const BookingsPlaceholder = ({
   query,
 }: ComponentProps<typeof LoadError>) => (
   <Screen color="brand">
-    <ScrollContent>
+    <ScrollContent scrollEnabled={Boolean(query.error)}>
       {query.error ? <LoadError query={query} /> : <BookingsSkeleton />}
     </ScrollContent>
   </Screen>

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Membership} from '../../api';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {IconTile} from '../../components/IconTile';
+import {RowIcon} from '../../components/RowIcon';
 import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {CallSpaButton} from './CallSpaButton';
@@ -19,7 +19,7 @@ export const MembershipCard = ({membership}: MembershipCardProps) => {
   return (
     <Card style={styles.card}>
       <View accessible style={styles.identity}>
-        <IconTile icon="spa-outline" />
+        <RowIcon icon="spa-outline" />
         <View style={styles.text}>
           <View style={styles.title}>
             <AppText variant="bodyStrong">{spa.name}</AppText>

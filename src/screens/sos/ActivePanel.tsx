@@ -74,6 +74,7 @@ export const ActivePanel = ({alert, onClose}: ActivePanelProps) => {
 };
 
 const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap},
+  // When the buttons wrap, the call button goes first, so that a small phone still shows it.
+  actions: {flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.gap},
   action: {flexGrow: 1, minWidth: '45%'},
 });

@@ -65,21 +65,26 @@ export const HoldButton = ({onComplete}: HoldButtonProps) => {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="button"
-        aria-label={t('hold.label')}
-        accessibilityHint={t('hold.hint')}
-        // A screen reader's double tap replaces the hold: an action on Android, a tap on iOS.
-        accessibilityActions={[{name: 'activate', label: t('hold.label')}]}
-        onAccessibilityAction={completeHold}
-        onAccessibilityTap={completeHold}
-        style={styles.button}>
-        <SosDial
-          title={t('name')}
-          caption={t(isHolding ? 'hold.holding' : 'hold.idle')}>
-          <ProgressRing progress={progress} />
-        </SosDial>
+      <View collapsable={false} style={styles.button}>
+        {/* The instruction to hold does not apply to a screen reader. */}
+        <View aria-hidden>
+          <SosDial
+            title={t('name')}
+            caption={t(isHolding ? 'hold.holding' : 'hold.idle')}>
+            <ProgressRing progress={progress} />
+          </SosDial>
+        </View>
+        <View
+          accessible
+          role="button"
+          aria-label={t('hold.label')}
+          accessibilityHint={t('hold.hint')}
+          // A screen reader's double tap replaces the hold: an action on Android, a tap on iOS.
+          accessibilityActions={[{name: 'activate', label: t('hold.label')}]}
+          onAccessibilityAction={completeHold}
+          onAccessibilityTap={completeHold}
+          style={StyleSheet.absoluteFill}
+        />
       </View>
     </GestureDetector>
   );
