@@ -82,3 +82,10 @@ test('discard dialog', async ({app, t}) => {
   await toggleMonday(app, t);
   await app.pressButton(t('availability:week.discard'));
 });
+
+test('range sheet invalid', async ({app, page, t}) => {
+  await openWeek(app, t);
+  await app.pressButton(matchAnyDay(t, 'availability:range.addTitle'));
+  await app.pressButton(t('availability:range.end'));
+  await page.evaluate(() => window.services.timePicker.confirmTime(60));
+});

@@ -38,3 +38,13 @@ test('revocation dialog', async ({app, api, t}) => {
   await openFeed(app, t);
   await app.pressButton(t('calendarFeed:revoke.action'));
 });
+
+test('no calendar app', async ({app, api, page, t}) => {
+  api.records.calendarFeedUrl = FEED_URL;
+  await openFeed(app, t);
+  await page.evaluate(() => {
+    window.services.browser.canOpenExternalUrls = false;
+  });
+  await app.pressButton(t('calendarFeed:on.add'));
+  await app.waitForText(t('calendarFeed:on.noCalendarApp'));
+});

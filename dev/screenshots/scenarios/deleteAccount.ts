@@ -46,3 +46,10 @@ test('form refused', async ({app, api, t}) => {
   await openDeleteAccount(app, t);
   await submitForm(app, t);
 });
+
+test('form busy', async ({app, api, t}) => {
+  api.records.deletionBlockers = [];
+  api.pendingRoutes.add('DELETE /therapists/me');
+  await openDeleteAccount(app, t);
+  await submitForm(app, t);
+});

@@ -37,3 +37,12 @@ test('denied without bookings', async ({app, api, page, t}) => {
   await app.pressControl('switch', t('reminders:settings.title'));
   await app.waitForText(t('reminders:permission.message'));
 });
+
+test('exact alarms denied', async ({app, page, t}) => {
+  await page.evaluate(() => {
+    window.services.notifications.areExactAlarmsAllowed = false;
+  });
+  await openReminders(app, t);
+  await app.pressControl('switch', t('reminders:settings.title'));
+  await app.waitForText(t('reminders:exactAlarms.message'));
+});

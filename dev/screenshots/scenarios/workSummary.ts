@@ -65,3 +65,16 @@ test('day empty', async ({app, t}) => {
   await openDay(app, 6);
   await app.waitForText(t('workSummary:emptyDay.message'));
 });
+
+test('day error', async ({app, api, t}) => {
+  await openPreviousPeriod(app, t, 'month');
+  api.failureMode = 'offline';
+  await openDay(app, 3);
+  await app.waitForText(t('loadFailed'));
+});
+
+test('exporting', async ({app, api, t}) => {
+  api.pendingRoutes.add('GET /work-summary/export');
+  await openSummary(app, t);
+  await app.pressButton(t('workSummary:export.action'));
+});
