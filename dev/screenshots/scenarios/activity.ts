@@ -3,9 +3,10 @@ import {subDays} from 'date-fns/subDays';
 import {buildActivityEntry} from '../../api/buildActivityEntry';
 import {Refusal} from '../../api/route';
 import {recordBookingActivity} from '../../standIn/activity';
-import {NOW, test} from '../support/test';
+import type {AppDriver} from '../support/AppDriver';
+import {NOW, test, type Translate} from '../support/test';
 
-const openActivity = async (app, t) => {
+const openActivity = async (app: AppDriver, t: Translate) => {
   await app.launchSignedIn();
   await app.pressButton(new RegExp(`^${t('navigation:activity')}`));
 };
@@ -16,7 +17,7 @@ test('loading', async ({app, api, t}) => {
 });
 
 test('content', async ({app, api: {records}, t}) => {
-  recordBookingActivity(records, 'booking_cancelled', records.bookings[5]);
+  recordBookingActivity(records, 'booking_cancelled', records.bookings[5]!);
   records.activityEntries.push(
     buildActivityEntry({
       spa: records.spas[0],

@@ -1,15 +1,19 @@
 import {Refusal} from '../../api/route';
-import {test} from '../support/test';
+import type {AppDriver} from '../support/AppDriver';
+import {test, type Translate} from '../support/test';
 
-const openWeek = async (app, t) => {
+const openWeek = async (app: AppDriver, t: Translate) => {
   await app.launchSignedIn();
   await app.openTab(t('navigation:availability'));
 };
 
 /** Matches a translation whose `day` is any weekday. */
-const matchAnyDay = (t, key) => new RegExp(t(key, {day: '.+'}));
+const matchAnyDay = (
+  t: Translate,
+  key: 'availability:range.addTitle' | 'availability:copy.open',
+) => new RegExp(t(key, {day: '.+'}));
 
-const toggleMonday = async (app, t) => {
+const toggleMonday = async (app: AppDriver, t: Translate) => {
   await openWeek(app, t);
   await app.pressControl('switch', t('availability:day.toggle', {day: ''}));
 };
@@ -48,7 +52,7 @@ test('save offline', async ({app, t}) => {
 });
 
 test('overlap', async ({app, api, t}) => {
-  api.records.availabilityDays[1].ranges = [
+  api.records.availabilityDays[1]!.ranges = [
     {start: '09:00', end: '13:00'},
     {start: '12:15', end: '24:00'},
   ];

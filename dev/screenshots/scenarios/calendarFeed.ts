@@ -1,10 +1,11 @@
 import {Refusal} from '../../api/route';
-import {test} from '../support/test';
+import type {AppDriver} from '../support/AppDriver';
+import {test, type Translate} from '../support/test';
 
 const FEED_URL =
   'https://vetiver.example/calendar/Zk3vQ8nB1xTq7LwYc5RmHs0dJe9uAo2G.ics';
 
-const openFeed = async (app, t) => {
+const openFeed = async (app: AppDriver, t: Translate) => {
   await app.launchSignedIn();
   await app.openTab(t('navigation:profile'));
   await app.pressButton(t('navigation:calendarFeed'));

@@ -1,13 +1,14 @@
 import {Refusal} from '../../api/route';
-import {test} from '../support/test';
+import type {AppDriver} from '../support/AppDriver';
+import {test, type Translate} from '../support/test';
 
-const openDeleteAccount = async (app, t) => {
+const openDeleteAccount = async (app: AppDriver, t: Translate) => {
   await app.launchSignedIn();
   await app.openTab(t('navigation:profile'));
   await app.pressButton(t('navigation:deleteAccount'));
 };
 
-const submitForm = async (app, t) => {
+const submitForm = async (app: AppDriver, t: Translate) => {
   const word = t('deleteAccount:confirmationWord');
   await app.enterText(t('deleteAccount:confirmationLabel', {word}), word);
   await app.pressButton(t('deleteAccount:submit'));
@@ -20,8 +21,8 @@ test('loading', async ({app, api, t}) => {
 
 test('blocked', async ({app, api, t}) => {
   api.records.deletionBlockers.push(
-    {type: 'refund_pending'},
-    {type: 'active_sos'},
+    {type: 'refund_pending', spa: null, bookingCount: 0},
+    {type: 'active_sos', spa: null, bookingCount: 0},
   );
   await openDeleteAccount(app, t);
   await app.waitForText(t('deleteAccount:openSos'));

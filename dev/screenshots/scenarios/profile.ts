@@ -1,18 +1,19 @@
 import {buildTherapist} from '../../api/builders';
 import {Refusal} from '../../api/route';
-import {test} from '../support/test';
+import type {AppDriver} from '../support/AppDriver';
+import {test, type Translate} from '../support/test';
 
-const openProfile = async (app, t) => {
+const openProfile = async (app: AppDriver, t: Translate) => {
   await app.launchSignedIn();
   await app.openTab(t('navigation:profile'));
 };
 
-const openEditor = async (app, t) => {
+const openEditor = async (app: AppDriver, t: Translate) => {
   await openProfile(app, t);
   await app.pressButton(t('profile:card.edit'));
 };
 
-const openPhotoSheet = async (app, t) => {
+const openPhotoSheet = async (app: AppDriver, t: Translate) => {
   await openEditor(app, t);
   await app.pressButton(t('profile:photo.add'));
 };
@@ -24,7 +25,7 @@ test('loading', async ({app, api, t}) => {
 
 test('content', async ({app, api, t}) => {
   await openProfile(app, t);
-  await app.waitForText(api.records.therapist.bio);
+  await app.waitForText(api.records.therapist!.bio);
 });
 
 test('empty offline', async ({app, api, t}) => {
@@ -72,7 +73,7 @@ test('photo upload failed', async ({app, t}) => {
 });
 
 test('photo removal dialog', async ({app, api, t}) => {
-  api.records.therapist.photoUrl = '/photo.jpg';
+  api.records.therapist!.photoUrl = '/photo.jpg';
   await openEditor(app, t);
   await app.pressButton(t('profile:photo.change'));
   await app.pressButton(t('profile:photo.remove'));

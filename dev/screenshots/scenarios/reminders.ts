@@ -1,7 +1,8 @@
 import {Refusal} from '../../api/route';
-import {test} from '../support/test';
+import type {AppDriver} from '../support/AppDriver';
+import {test, type Translate} from '../support/test';
 
-const openReminders = async (app, t) => {
+const openReminders = async (app: AppDriver, t: Translate) => {
   await app.launchSignedIn();
   await app.openTab(t('navigation:profile'));
   await app.pressButton(t('navigation:reminders'));

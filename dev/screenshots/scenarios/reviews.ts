@@ -1,7 +1,8 @@
 import {Refusal} from '../../api/route';
-import {test} from '../support/test';
+import type {AppDriver} from '../support/AppDriver';
+import {test, type Translate} from '../support/test';
 
-const openReviews = async (app, t) => {
+const openReviews = async (app: AppDriver, t: Translate) => {
   await app.launchSignedIn();
   await app.openTab(t('navigation:reviews'));
 };
@@ -13,7 +14,7 @@ test('loading', async ({app, api, t}) => {
 
 test('content', async ({app, api, t}) => {
   await openReviews(app, t);
-  await app.waitForText(api.records.reviews[0].comment);
+  await app.waitForText(api.records.reviews[0]!.comment);
 });
 
 test('empty', async ({app, api, t}) => {

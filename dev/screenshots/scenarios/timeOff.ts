@@ -1,5 +1,6 @@
 import {Refusal} from '../../api/route';
-import {test} from '../support/test';
+import type {AppDriver} from '../support/AppDriver';
+import {test, type Translate} from '../support/test';
 
 const OVERRIDES = [
   {id: 'weekend', startDate: '2027-01-08', endDate: '2027-01-09', ranges: []},
@@ -16,18 +17,18 @@ const OVERRIDES = [
   {id: 'new-year', startDate: '2027-12-24', endDate: '2028-01-02', ranges: []},
 ];
 
-const openList = async (app, t) => {
+const openList = async (app: AppDriver, t: Translate) => {
   await app.launchSignedIn();
   await app.openTab(t('navigation:availability'));
   await app.pressControl('radio', t('availability:sections.timeOff'));
 };
 
-const openTrip = async (app, t) => {
+const openTrip = async (app: AppDriver, t: Translate) => {
   await openList(app, t);
   await app.pressButton(t('timeOff:dayCount', {count: 7}));
 };
 
-const selectDay = (app, dayOfMonth) =>
+const selectDay = (app: AppDriver, dayOfMonth: number) =>
   app.pressControl('checkbox', new RegExp(`\\b${dayOfMonth}\\b`));
 
 test.beforeEach(({api}) => {

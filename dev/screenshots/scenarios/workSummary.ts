@@ -1,13 +1,18 @@
 import {buildMembership} from '../../api/builders';
 import {Refusal} from '../../api/route';
-import {test} from '../support/test';
+import type {AppDriver} from '../support/AppDriver';
+import {test, type Translate} from '../support/test';
 
-const openSummary = async (app, t) => {
+const openSummary = async (app: AppDriver, t: Translate) => {
   await app.launchSignedIn();
   await app.pressButton(t('bookings:today.openSummary'));
 };
 
-const openPreviousPeriod = async (app, t, unit) => {
+const openPreviousPeriod = async (
+  app: AppDriver,
+  t: Translate,
+  unit: 'month' | 'year',
+) => {
   await openSummary(app, t);
   await app.pressControl('radio', t(`workSummary:units.${unit}`));
   await app.pressButton(t(`workSummary:previous.${unit}`));
@@ -15,7 +20,7 @@ const openPreviousPeriod = async (app, t, unit) => {
 };
 
 /** A bar's name has its date, then the metric before a colon. */
-const openDay = (app, dayOfMonth) =>
+const openDay = (app: AppDriver, dayOfMonth: number) =>
   app.pressButton(new RegExp(`^\\D+ ${dayOfMonth}\\D+:`));
 
 test('loading', async ({app, api, t}) => {
