@@ -77,7 +77,20 @@ class Booking(ScheduleRecord):
             ),
         ]
         indexes = [
-            models.Index(name="booking_schedule", fields=["therapist", "service_date"]),
+            models.Index(
+                name="booking_schedule",
+                fields=["therapist", "service_date"],
+                # What the reports read. In the table, a year of bookings takes a page for each.
+                include=[
+                    "spa",
+                    "status",
+                    "service_name",
+                    "start_at",
+                    "duration_min",
+                    "price_amount",
+                    "currency",
+                ],
+            ),
             models.Index(name="booking_newest", fields=["created_at"]),
             models.Index(
                 name="booking_checked_in",
