@@ -9,7 +9,7 @@ import {useTimeSelector} from '../hooks/useCurrentTime';
 import {spacing, type Theme} from '../theme';
 import {isRequestError, NO_CONNECTION} from '../utils/requestErrors';
 import {getDateInZone} from '../utils/spaTime';
-import {formatDate, formatTime} from '../utils/timeFormat';
+import {formatDate, formatTime, preventLineBreaks} from '../utils/timeFormat';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 
@@ -40,7 +40,9 @@ const BannerContent = ({isOffline, updatedAt}: BannerContentProps) => {
   const today = useTimeSelector(now => getDateInZone(now, locale.timeZone));
 
   const date = getDateInZone(updatedAt, locale.timeZone);
-  const clockTime = formatTime(updatedAt, locale.timeZone, locale);
+  const clockTime = preventLineBreaks(
+    formatTime(updatedAt, locale.timeZone, locale),
+  );
   const time =
     date === today
       ? clockTime

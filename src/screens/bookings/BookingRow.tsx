@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
@@ -19,10 +19,13 @@ interface BookingRowProps {
   booking: SpaBooking;
 }
 
+const MIN_DETAILS_WIDTH = 168;
+
 export const BookingRow = memo(({booking}: BookingRowProps) => {
   const {t} = useTranslation(['bookings', 'common']);
   const navigation = useNavigation();
   const locale = useLocale();
+  const {fontScale} = useWindowDimensions();
   const styles = useStyles(createStyles);
   const hasSeveralSpas = useAppSelector(selectHasSeveralSpas);
 
@@ -50,7 +53,8 @@ export const BookingRow = memo(({booking}: BookingRowProps) => {
           {t('common:duration.minutes', {minutes: booking.durationMin})}
         </AppText>
       </View>
-      <View style={styles.details}>
+      <View
+        style={[styles.details, {flexBasis: MIN_DETAILS_WIDTH * fontScale}]}>
         <View style={styles.line}>
           <AppText variant="bodyStrong" color={titleColor}>
             {booking.serviceName}
@@ -90,7 +94,7 @@ const createStyles = ({colors}: Theme) =>
     wideTime: {minWidth: 78},
     details: {
       flexGrow: 1,
-      flexBasis: 168,
+      flexShrink: 1,
       gap: 2,
       paddingLeft: spacing.gap,
       borderLeftWidth: 1,
