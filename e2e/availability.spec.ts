@@ -5,6 +5,7 @@ import {
   getButton,
   openTab,
   requestMembership,
+  selectHour,
   signUp,
 } from './support/app';
 import {saveWeek, saveWeekdayHours} from './support/availability';
@@ -14,9 +15,9 @@ import {createPhoneNumber} from './support/server';
 
 /** Sets both hours in the open range sheet and closes it. */
 const submitRange = async (page: Page, startHour: string, endHour: string) => {
-  await page.getByRole('option', {name: startHour, exact: true}).click();
+  await selectHour(page, startHour);
   await getButton(page, /^Until/).click();
-  await page.getByRole('option', {name: endHour, exact: true}).click();
+  await selectHour(page, endHour);
   await getButton(page, 'Done').click();
   await expect(page.getByRole('dialog')).toBeHidden();
 };

@@ -68,7 +68,11 @@ test.describe('with an upcoming booking', () => {
 
   test('reconnection removes the offline banner', async ({page, context}) => {
     await context.setOffline(true);
-    await page.getByText(/Offline/).waitFor();
+    // A request that is already in flight still succeeds, so the banner can need another refetch.
+    await expect(async () => {
+      await foregroundApp(page);
+      await page.getByText(/Offline/).waitFor({timeout: 3000});
+    }).toPass();
 
     await context.setOffline(false);
 

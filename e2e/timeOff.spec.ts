@@ -1,4 +1,4 @@
-import {getButton, joinAnotherSpa} from './support/app';
+import {getButton, joinAnotherSpa, selectHour} from './support/app';
 import {
   getFridayTime,
   listFridaySlots,
@@ -38,7 +38,7 @@ test('different hours replace the slots of that date', async ({page, spa}) => {
   await selectFriday(page);
   await page.getByRole('radio', {name: 'Different hours'}).click();
   await getButton(page, /^Edit 9/).click();
-  await page.getByRole('option', {name: '4 PM', exact: true}).click();
+  await selectHour(page, '4 PM');
   await getButton(page, 'Done').click();
 
   await getButton(page, 'Save').click();

@@ -85,3 +85,10 @@ export const submitClientCode = async (page: Page, code: string) => {
   await page.getByLabel("Client's 6-digit code").fill(code);
   await getButton(page, 'Check in').click();
 };
+
+/** Picks an hour in the open range sheet. */
+export const selectHour = async (page: Page, name: string) => {
+  // Hovering waits for the sheet to stop moving. A retried click would scroll the time wheel.
+  await getButton(page, 'Done').hover();
+  await page.getByRole('option', {name, exact: true}).click();
+};
