@@ -1,8 +1,8 @@
 from uuid import UUID
 
+from django.http import HttpResponseNotModified
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -25,12 +25,12 @@ class BookingListView(APIView):
         parameters=DATE_RANGE_PARAMETERS,
         responses={200: BookingListSerializer, 304: None},
     )
-    def get(self, request: Request) -> Response:
+    def get(self, request: Request) -> Response | HttpResponseNotModified:
         """List the schedule, or answer 304 if `If-None-Match` holds its current `ETag`."""
         therapist = get_request_therapist(request)
         etag = compute_schedule_etag(therapist=therapist, query_string=request.META["QUERY_STRING"])
         if etag in request.headers.get("If-None-Match", ""):
-            return Response(status=status.HTTP_304_NOT_MODIFIED, headers={"ETag": etag})
+            return HttpResponseNotModified(headers={"ETag": etag})
 
         bookings = get_visible_bookings(therapist_id=therapist.pk)
         bookings = apply_filters(request, ServiceDateFilter, bookings).order_by("start_at", "id")
