@@ -2,7 +2,7 @@ import {execSync} from 'node:child_process';
 
 import {defineConfig} from '@playwright/test';
 
-import type {VariantOptions} from './dev/screenshots/support/test';
+import type {VariantOptions} from './dev/screenshots/support/fixtures';
 import {
   PREVIEW_PORT,
   SERVER_ENVIRONMENT,

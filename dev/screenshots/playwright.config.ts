@@ -1,8 +1,8 @@
 import {defineConfig} from '@playwright/test';
 
 import baseConfig, {PREVIEW_SERVER} from '../../playwright.config';
+import type {VariantOptions} from './support/fixtures';
 import {LARGE_PHONE, SMALL_PHONE, UNSCROLLED_PHONE} from './support/phones';
-import type {VariantOptions} from './support/test';
 
 export default defineConfig<VariantOptions>({
   ...baseConfig,

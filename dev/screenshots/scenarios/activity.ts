@@ -4,7 +4,7 @@ import {buildActivityEntry} from '../../api/buildActivityEntry';
 import {Refusal} from '../../api/route';
 import {recordBookingActivity} from '../../standIn/activity';
 import type {AppDriver} from '../support/AppDriver';
-import {NOW, test, type Translate} from '../support/test';
+import {NOW, test, type Translate} from '../support/fixtures';
 
 const openActivity = async (app: AppDriver, t: Translate) => {
   await app.launchSignedIn();

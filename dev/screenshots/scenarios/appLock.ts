@@ -8,7 +8,7 @@ import {
 import {THERAPIST_ID} from '../../api/builders';
 import {addActiveAlert} from '../support/activeAlert';
 import type {AppDriver} from '../support/AppDriver';
-import {test, type Translate} from '../support/test';
+import {test, type Translate} from '../support/fixtures';
 
 const PIN = '2580';
 

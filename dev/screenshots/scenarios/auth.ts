@@ -1,6 +1,6 @@
 import {Refusal} from '../../api/route';
 import type {AppDriver} from '../support/AppDriver';
-import {test, type Translate} from '../support/test';
+import {test, type Translate} from '../support/fixtures';
 
 const submitPhoneNumber = async (app: AppDriver, t: Translate) => {
   await app.launchSignedOut();

@@ -1,4 +1,4 @@
-import {test} from '../support/test';
+import {test} from '../support/fixtures';
 
 test('content', async ({app, t}) => {
   await app.launchSignedIn();

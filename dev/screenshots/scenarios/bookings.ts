@@ -1,4 +1,4 @@
-import {test} from '../support/test';
+import {test} from '../support/fixtures';
 
 test('loading', async ({app, api}) => {
   api.pendingRoutes.add('GET /bookings');

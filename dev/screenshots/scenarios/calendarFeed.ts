@@ -1,6 +1,6 @@
 import {Refusal} from '../../api/route';
 import type {AppDriver} from '../support/AppDriver';
-import {test, type Translate} from '../support/test';
+import {test, type Translate} from '../support/fixtures';
 
 const FEED_URL =
   'https://vetiver.example/calendar/Zk3vQ8nB1xTq7LwYc5RmHs0dJe9uAo2G.ics';

@@ -1,5 +1,5 @@
 import {buildMembership} from '../../api/builders';
-import {test} from '../support/test';
+import {test} from '../support/fixtures';
 
 test.beforeEach(({api}) => {
   api.records.memberships = [];

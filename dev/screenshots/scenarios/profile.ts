@@ -1,7 +1,7 @@
 import {buildTherapist} from '../../api/builders';
 import {Refusal} from '../../api/route';
 import type {AppDriver} from '../support/AppDriver';
-import {test, type Translate} from '../support/test';
+import {test, type Translate} from '../support/fixtures';
 
 const openProfile = async (app: AppDriver, t: Translate) => {
   await app.launchSignedIn();

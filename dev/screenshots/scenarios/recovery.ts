@@ -1,4 +1,4 @@
-import {test} from '../support/test';
+import {test} from '../support/fixtures';
 
 test('render error', async ({app, api, t}) => {
   // Formatting today's revenue throws for this currency code.

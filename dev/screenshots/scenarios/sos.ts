@@ -3,7 +3,7 @@ import type {Page} from '@playwright/test';
 import {Refusal} from '../../api/route';
 import {addActiveAlert} from '../support/activeAlert';
 import type {AppDriver} from '../support/AppDriver';
-import {test, type Translate} from '../support/test';
+import {test, type Translate} from '../support/fixtures';
 
 const sendSos = async (app: AppDriver, page: Page, t: Translate) => {
   await app.launchSignedIn();

@@ -1,6 +1,6 @@
 import {Refusal} from '../../api/route';
 import type {AppDriver} from '../support/AppDriver';
-import {test, type Translate} from '../support/test';
+import {test, type Translate} from '../support/fixtures';
 
 const OVERRIDES = [
   {id: 'weekend', startDate: '2027-01-08', endDate: '2027-01-09', ranges: []},
