@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {type Spa, workSummaryApi} from '../../api';
+import {UNCACHED_QUERY} from '../../api/caching';
 import {Button} from '../../components/Button';
 import {showErrorToast} from '../../components/toasts';
 import {useLocale} from '../../context/LocaleProvider';
@@ -34,7 +35,7 @@ export const ExportButton = ({period, spa}: ExportButtonProps) => {
           language: findAppLanguage(locale.languageTag),
           decimalSeparator: getDecimalSeparator(locale),
         },
-        {subscribe: false, forceRefetch: true},
+        UNCACHED_QUERY,
       ),
     ).unwrap();
 
