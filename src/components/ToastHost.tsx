@@ -51,7 +51,7 @@ export const ToastHost = () => {
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={coveredHeight + spacing.sm}
+      bottomOffset={coveredHeight + spacing.xs}
       avoidKeyboard={false}
       animationConfig={{type: 'timing', duration}}
     />
