@@ -10,6 +10,8 @@ import {
   advanceTime,
   createSignedInDevice,
   launchSignedInApp,
+  pressButton,
+  pullToRefresh,
   readStoredText,
   relaunchApp,
   setAppState,
@@ -105,4 +107,19 @@ test('only the six most recently fetched work summaries are stored', async () =>
       'getWorkSummary',
     ),
   ).toEqual(periods.slice(-6).reverse());
+});
+
+test('removal from a spa refetches the cached work summaries', async () => {
+  const membership = buildMembership();
+  const {api} = await launchSignedInApp({
+    memberships: [membership, buildMembership({spa: OAK_AND_EMBER})],
+  });
+  await pressButton('Open work summary');
+  await pressButton('Back');
+  const previousCount = api.getRequests('GET /work-summary').length;
+  membership.status = 'removed';
+
+  await pullToRefresh();
+
+  expect(api.getRequests('GET /work-summary')).toHaveLength(previousCount + 1);
 });
