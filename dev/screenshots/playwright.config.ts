@@ -14,19 +14,12 @@ export default defineConfig<VariantOptions>({
   projects: [
     {
       name: 'default',
-      use: {
-        phones: [LARGE_PHONE, SMALL_PHONE],
-        colorSchemes: ['light', 'dark'],
-      },
+      use: {phone: LARGE_PHONE, colorSchemes: ['light', 'dark']},
     },
-    {
-      name: 'long-names',
-      use: {phones: [UNSCROLLED_PHONE], hasLongNames: true},
-    },
-    {name: 'spanish', use: {phones: [SMALL_PHONE], locale: 'es-US'}},
-    {
-      name: 'large-text',
-      use: {phones: [LARGE_PHONE, UNSCROLLED_PHONE], fontScale: 2},
-    },
+    {name: 'small', use: {phone: SMALL_PHONE, colorSchemes: ['light', 'dark']}},
+    {name: 'long-names', use: {phone: UNSCROLLED_PHONE, hasLongNames: true}},
+    {name: 'spanish', use: {phone: SMALL_PHONE, locale: 'es-US'}},
+    {name: 'large-text', use: {phone: LARGE_PHONE, fontScale: 2}},
+    {name: 'narrow-large-text', use: {phone: UNSCROLLED_PHONE, fontScale: 2}},
   ],
 });

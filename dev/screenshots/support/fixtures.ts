@@ -18,8 +18,8 @@ import {serveApi} from './serveApi';
 export interface VariantOptions {
   /** What happens to the state that a scenario ends in. */
   inspection: 'screenshot' | 'accessibility';
-  /** The scenario runs on the first one. */
-  phones: Phone[];
+  /** Each size needs its own launch, because an open sheet does not follow a resize. */
+  phone: Phone;
   colorSchemes: ('light' | 'dark')[];
   fontScale: number;
   hasLongNames: boolean;
@@ -32,7 +32,6 @@ interface ScenarioFixtures {
   app: AppDriver;
   /** Translates into the language of the variant. */
   t: Translate;
-  emulatePhone: (phone: Phone) => Promise<void>;
   inspectState: () => Promise<void>;
 }
 
@@ -63,7 +62,7 @@ const settlePage = async (page: Page): Promise<void> => {
 /** A test is a scenario: it leaves the app in one state, which is then captured or checked. */
 export const test = base.extend<VariantOptions & ScenarioFixtures>({
   inspection: ['screenshot', {option: true}],
-  phones: [[SMALL_PHONE], {option: true}],
+  phone: [SMALL_PHONE, {option: true}],
   colorSchemes: [['light'], {option: true}],
   fontScale: [1, {option: true}],
   hasLongNames: [false, {option: true}],
@@ -82,51 +81,43 @@ export const test = base.extend<VariantOptions & ScenarioFixtures>({
     mock.timers.reset();
   },
 
-  emulatePhone: async ({page}, provide) => {
-    const session = await page.context().newCDPSession(page);
-    await provide(async ({width, height, insets}) => {
-      await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
-      await page.setViewportSize({width, height});
-    });
-  },
-
   inspectState: (
-    {page, inspection, phones, colorSchemes, emulatePhone},
+    {page, inspection, phone, colorSchemes},
     provide,
     {file, title, project},
   ) =>
     provide(async () => {
       // A paused clock keeps toasts and timers the same in every image.
       await pauseClock(page);
-      for (const phone of phones) {
-        await emulatePhone(phone);
-        for (const colorScheme of colorSchemes) {
-          await page.emulateMedia({colorScheme});
-          await settlePage(page);
-          if (inspection === 'screenshot') {
-            const variant = `${project.name}-${colorScheme}-${phone.width}`;
-            const name = `${title.replace(/\W+/g, '-')}.${variant}.png`;
-            await page.screenshot({
-              path: resolve(OUTPUT_DIRECTORY, basename(file, '.ts'), name),
-            });
-          } else {
-            await page.clock.resume();
-            await expectNoHorizontalOverflow(page);
-            await expectNoAxeViolation(page);
-          }
+      for (const colorScheme of colorSchemes) {
+        await page.emulateMedia({colorScheme});
+        await settlePage(page);
+        if (inspection === 'screenshot') {
+          const variant = `${project.name}-${colorScheme}-${phone.width}`;
+          const name = `${title.replace(/\W+/g, '-')}.${variant}.png`;
+          await page.screenshot({
+            path: resolve(OUTPUT_DIRECTORY, basename(file, '.ts'), name),
+          });
+        } else {
+          await page.clock.resume();
+          await expectNoHorizontalOverflow(page);
+          await expectNoAxeViolation(page);
         }
       }
     }),
 
   app: async (
-    {page, api, phones, fontScale, emulatePhone, inspectState},
+    {page, api, phone, fontScale, inspectState},
     provide,
     testInfo,
   ) => {
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', error => uncaughtErrors.push(error));
     await serveApi(page, api);
-    await emulatePhone(phones[0]!);
+    const {width, height, insets} = phone;
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+    await page.setViewportSize({width, height});
     await page.clock.install({time: NOW});
     await page.goto('/screenshots.html');
 
