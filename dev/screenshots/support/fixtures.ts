@@ -51,12 +51,23 @@ const pauseClock = async (page: Page): Promise<void> => {
   await page.clock.setSystemTime(now);
 };
 
+/** CSS animations, such as a dialog's fade, run in real time and ignore `page.clock`. */
+const finishCssAnimations = (page: Page): Promise<void> =>
+  page.evaluate(() => {
+    for (const animation of document.getAnimations()) {
+      if (animation.effect?.getTiming().iterations !== Infinity) {
+        animation.finish();
+      }
+    }
+  });
+
 /** Runs the paused clock through a transition. Layout events arrive between the steps. */
 const settlePage = async (page: Page): Promise<void> => {
   for (let step = 0; step < SETTLE_STEP_COUNT; step++) {
     await page.evaluate(() => document.body.animate([], 30).finished);
     await page.clock.runFor(SETTLE_STEP_MS);
   }
+  await finishCssAnimations(page);
 };
 
 /** A test is a scenario: it leaves the app in one state, which is then captured or checked. */
